@@ -1,0 +1,3 @@
+import { join } from 'node:path';
+
+export const fromRoot = (...parts) => join(import.meta.dirname, '..', ...parts);

@@ -1,0 +1,13 @@
+// For the server only: @date-fns/tz needs parts of Intl that a phone's Hermes engine lacks.
+import { TZDate } from '@date-fns/tz';
+
+/** The moment at which clocks in `timeZone` show `hour` on `date`. */
+export function momentAt(date, hour, timeZone) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new TZDate(year, month - 1, day, hour, timeZone).getTime();
+}
+
+export const hourAt = (moment, timeZone) => new TZDate(moment, timeZone).getHours();
+
+/** The sweep charges and reminds from this local hour. */
+export const MORNING_HOUR = 9;

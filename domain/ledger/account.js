@@ -1,0 +1,112 @@
+// A lease's account is `{ invoices, credits, inFlight }`. Each change returns a new one.
+// Every cent received is a share, `{ sourceId, cents, ... }`, that sits in one invoice's `paidBy` or in
+// `credits`. That is how a return finds its own payment's money, wherever that has gone since.
+import { sumOf } from '../money/arithmetic.js';
+import { allocate } from './allocate.js';
+import { oldestFirst, statusFor, unpaidCents } from './invoices.js';
+
+const total = (shares) => sumOf(shares, ({ cents }) => cents);
+const shareOf = (shares, sourceId) => shares.find((share) => share.sourceId === sourceId);
+
+function changeShare(shares, source, cents) {
+  const held = shareOf(shares, source.sourceId);
+  const changed = held
+    ? shares.map((share) => (share === held ? { ...held, cents: held.cents + cents } : share))
+    : [...shares, { ...source, cents }];
+  return changed.filter((share) => share.cents > 0);
+}
+
+function withShares(invoice, paidBy) {
+  const paid = { ...invoice, paidBy, paidCents: total(paidBy) };
+  return { ...paid, status: statusFor(paid) };
+}
+
+function moveShares(invoices, source, allocations) {
+  const centsById = new Map(allocations.map(({ invoiceId, cents }) => [invoiceId, cents]));
+  return invoices.map((invoice) =>
+    centsById.has(invoice.id)
+      ? withShares(invoice, changeShare(invoice.paidBy, source, centsById.get(invoice.id)))
+      : invoice,
+  );
+}
+
+/** Applies money from `source`; what no invoice needs becomes credit. */
+export function receive(account, source, money) {
+  const { allocations, creditCents } = allocate(account.invoices, money);
+  const invoices = moveShares(account.invoices, source, allocations);
+  return {
+    account: { ...account, invoices, credits: changeShare(account.credits, source, creditCents) },
+    allocations,
+  };
+}
+
+const applyCredit = (account, asOf) =>
+  account.credits.reduce((next, share) => receive(next, share, { amountCents: share.cents, asOf }).account, {
+    ...account,
+    credits: [],
+  });
+
+export const addInvoice = (account, invoice, today) =>
+  applyCredit({ ...account, invoices: [...account.invoices, withShares(invoice, [])] }, today);
+
+/** What had been paid on the invoice becomes credit. */
+export function voidInvoice(account, invoiceId, today) {
+  const voided = account.invoices.find(({ id }) => id === invoiceId);
+  const credits = voided.paidBy.reduce((all, share) => changeShare(all, share, share.cents), account.credits);
+  const invoices = account.invoices.map((invoice) =>
+    invoice === voided ? { ...withShares(invoice, []), status: 'void' } : invoice,
+  );
+  return applyCredit({ ...account, invoices, credits }, today);
+}
+
+/** Removes a source's money: its credit first, then what it paid, newest first. Other credit fills the gap. */
+export function takeBack(account, { sourceId, amountCents }, today) {
+  let leftCents = amountCents;
+  function takeFrom(shares) {
+    const cents = Math.min(leftCents, shareOf(shares, sourceId)?.cents ?? 0);
+    leftCents -= cents;
+    return -cents;
+  }
+
+  const credits = changeShare(account.credits, { sourceId }, takeFrom(account.credits));
+  const allocations = [...account.invoices]
+    .sort((a, b) => oldestFirst(b, a))
+    .map(({ id, kind, label, paidBy }) => ({ invoiceId: id, kind, label, cents: takeFrom(paidBy) }))
+    .filter(({ cents }) => cents < 0);
+  if (leftCents > 0) throw new Error(`${sourceId} holds ${leftCents} cents less than is being taken back.`);
+
+  const invoices = moveShares(account.invoices, { sourceId }, allocations);
+  return { account: applyCredit({ ...account, invoices, credits }, today), allocations };
+}
+
+function afterLanding(account) {
+  const targetedFirst = [...account.inFlight].sort(
+    (a, b) => Boolean(b.targetInvoiceId) - Boolean(a.targetInvoiceId),
+  );
+  return targetedFirst.reduce(
+    (next, money) => receive(next, { sourceId: money.paymentId }, money).account,
+    account,
+  );
+}
+
+/** Negative where the tenant is in credit. */
+export const netOwedCents = ({ invoices, credits }) => sumOf(invoices, unpaidCents) - total(credits);
+
+/** The account as the lease stores it. */
+export function summarise(account) {
+  const { invoices, credits, inFlight } = account;
+  const landed = afterLanding(account).invoices;
+  const inFlightCents = sumOf(inFlight, ({ amountCents }) => amountCents);
+  return {
+    openInvoices: invoices
+      .map((invoice, index) => ({ ...invoice, inFlightCents: landed[index].paidCents - invoice.paidCents }))
+      .filter((invoice) => unpaidCents(invoice) > 0)
+      .sort(oldestFirst),
+    credits,
+    inFlight,
+    balanceCents: sumOf(invoices, unpaidCents),
+    creditCents: total(credits),
+    inFlightCents,
+    payableCents: netOwedCents(account) - inFlightCents,
+  };
+}

@@ -1,0 +1,202 @@
+import { monthOf } from '../calendar/dates.js';
+import { dueDateAfter, rentToIssue } from '../leases/rentSchedule.js';
+import { addInvoice, netOwedCents, receive, summarise, takeBack, voidInvoice } from './account.js';
+import { isRemainder, unpaidCents } from './invoices.js';
+
+const BLANK_ENTRY = {
+  invoiceId: null,
+  paymentId: null,
+  payerId: null,
+  confirmationNumber: null,
+  note: null,
+  collectedCents: 0,
+  feeCents: 0,
+  allocations: [],
+};
+
+/** The other party reads the ledger, so it takes neither the method nor a decline reason from a payment. */
+const publicFacts = ({ id, tenantId, confirmationNumber }) => ({
+  paymentId: id,
+  payerId: tenantId,
+  confirmationNumber,
+});
+
+const workingCopy = ({ id, kind, label, periodMonth, dueDate, amountCents, paidCents, paidBy, status }) => ({
+  id,
+  kind,
+  label,
+  periodMonth,
+  dueDate,
+  amountCents,
+  paidCents,
+  paidBy,
+  status,
+});
+
+/**
+ * Turns what happens on a lease into ledger entries and the account that follows from them.
+ * Each posting takes `details` that go onto its entry, such as another `date`, a `label` or a `note`.
+ */
+export class Journal {
+  entries = [];
+  leaseChanges = {};
+
+  constructor(lease, today) {
+    this.lease = lease;
+    this.today = today;
+    this.account = { invoices: [], credits: lease.credits ?? [], inFlight: lease.inFlight ?? [] };
+    this.stored = new Map();
+    this.include(lease.openInvoices ?? []);
+  }
+
+  /** A lease lists only its open invoices. A return, refund or void needs the paid ones that it touches. */
+  include(invoices) {
+    const added = invoices.filter(({ id }) => !this.stored.has(id)).map(workingCopy);
+    for (const invoice of added) this.stored.set(invoice.id, invoice);
+    this.account = { ...this.account, invoices: [...this.account.invoices, ...added] };
+  }
+
+  changeLease(fields) {
+    Object.assign(this.leaseChanges, fields);
+    this.lease = { ...this.lease, ...fields };
+  }
+
+  post(account, { date = this.today, ...details }) {
+    const amountCents = netOwedCents(account) - netOwedCents(this.account);
+    const sequence = (this.lease.entryCount ?? 0) + 1;
+    this.account = account;
+    this.changeLease({ entryCount: sequence });
+    const entry = { ...BLANK_ENTRY, ...details, sequence, date, month: monthOf(date), amountCents };
+    this.entries.push({ ...entry, balanceAfterCents: netOwedCents(account) });
+    return this.entries.at(-1);
+  }
+
+  charge({ id, kind, label, dueDate, amountCents }, details) {
+    const invoice = { id, kind, label, periodMonth: monthOf(dueDate), dueDate, amountCents };
+    if (kind === 'rent') this.changeLease({ nextDueDate: dueDateAfter(dueDate, this.lease.dueDay) });
+    return this.post(addInvoice(this.account, invoice, this.today), {
+      type: 'charge',
+      label,
+      invoiceId: id,
+      ...details,
+    });
+  }
+
+  issueRent() {
+    if (!this.lease.billingStarted) return;
+    for (const invoice of rentToIssue(this.lease, this.today)) this.charge(invoice);
+  }
+
+  voidInvoice(invoice, details) {
+    this.include([invoice]);
+    const entry = { type: 'void', label: invoice.label, invoiceId: invoice.id, ...details };
+    return this.post(voidInvoice(this.account, invoice.id, this.today), entry);
+  }
+
+  /** Lowers what is owed without any money arriving. */
+  credit({ label, amountCents, targetInvoiceId = null }, details) {
+    const sourceId = `credit_${(this.lease.entryCount ?? 0) + 1}`;
+    const source = {
+      sourceId,
+      label,
+      date: this.today,
+      paymentId: null,
+      payerId: null,
+      confirmationNumber: null,
+    };
+    const { account, allocations } = receive(this.account, source, {
+      amountCents,
+      targetInvoiceId,
+      asOf: this.today,
+    });
+    return this.post(account, { type: 'credit', label, invoiceId: targetInvoiceId, allocations, ...details });
+  }
+
+  /** Notes money in flight. It keeps today's idea of what is due, so it lands where the tenant was shown. */
+  expect({ id, tenantId, amountCents, targetInvoiceId = null }) {
+    const money = { paymentId: id, payerId: tenantId, amountCents, targetInvoiceId, asOf: this.today };
+    this.account = { ...this.account, inFlight: [...this.account.inFlight, money] };
+  }
+
+  /** Forgets money in flight, and returns what was noted of it. */
+  release(paymentId) {
+    const money = this.account.inFlight.find((noted) => noted.paymentId === paymentId);
+    this.account = { ...this.account, inFlight: this.account.inFlight.filter((noted) => noted !== money) };
+    return money;
+  }
+
+  settle(payment, { date = this.today, label = 'Payment', ...details } = {}) {
+    const { amountCents, feeCents, targetInvoiceId } = payment;
+    const money = this.release(payment.id) ?? { amountCents, targetInvoiceId, asOf: date };
+    const facts = { ...publicFacts(payment), label, date };
+    const { account, allocations } = receive(this.account, { ...facts, sourceId: payment.id }, money);
+    return this.post(account, {
+      ...facts,
+      type: 'payment',
+      collectedCents: amountCents,
+      feeCents,
+      allocations,
+      ...details,
+    });
+  }
+
+  withdraw(payment, amountCents, details) {
+    const { account, allocations } = takeBack(
+      this.account,
+      { sourceId: payment.id, amountCents },
+      this.today,
+    );
+    return this.post(account, {
+      ...publicFacts(payment),
+      collectedCents: 0 - amountCents,
+      allocations,
+      ...details,
+    });
+  }
+
+  /** The bank took a settled payment back: all of it that was not refunded already, and its fee. */
+  returnPayment(payment, details) {
+    const entry = { type: 'return', label: 'Payment returned', feeCents: 0 - payment.feeCents, ...details };
+    return this.withdraw(payment, payment.amountCents - payment.refundedCents, entry);
+  }
+
+  /** Credit covers a refund first. Unless the rest is `owedAgain`, the invoices that it reopens are credited. */
+  refund(payment, { amountCents, owedAgain }, details) {
+    const before = this.account.invoices;
+    const entry = this.withdraw(payment, amountCents, { type: 'refund', label: 'Refund', ...details });
+    if (owedAgain) return entry;
+
+    this.account.invoices.forEach((invoice, index) => {
+      const reopenedCents = unpaidCents(invoice) - unpaidCents(before[index]);
+      if (reopenedCents > 0)
+        this.credit({
+          label: 'Waived with the refund',
+          amountCents: reopenedCents,
+          targetInvoiceId: invoice.id,
+        });
+    });
+    return entry;
+  }
+
+  /** After a lease's end no next payment comes to take a remainder along. */
+  writeOffRemainders() {
+    for (const invoice of summarise(this.account).openInvoices) {
+      const amountCents = unpaidCents(invoice);
+      if (isRemainder(amountCents) && invoice.inFlightCents === 0) {
+        this.credit({ label: 'Remainder written off', amountCents, targetInvoiceId: invoice.id });
+      }
+    }
+  }
+
+  /** What has to be stored. */
+  close() {
+    if (this.lease.status === 'ended') this.writeOffRemainders();
+    const touched = this.account.invoices.filter((invoice) => invoice !== this.stored.get(invoice.id));
+    return {
+      entries: this.entries,
+      issued: touched.filter(({ id }) => !this.stored.has(id)),
+      changed: touched.filter(({ id }) => this.stored.has(id)),
+      leaseChanges: { ...this.leaseChanges, ...summarise(this.account) },
+    };
+  }
+}

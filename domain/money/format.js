@@ -1,0 +1,3 @@
+const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+
+export const formatMoney = (cents) => `${cents < 0 ? '−' : ''}${dollars.format(Math.abs(cents) / 100)}`;

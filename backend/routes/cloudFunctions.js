@@ -1,0 +1,51 @@
+import { CALLABLES } from '@doorsill/domain/actions.js';
+import { MINUTE } from '@doorsill/domain/durations.js';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { toHttpsError } from '../middleware/errors.js';
+import { TRIGGERS, WEBHOOKS } from './index.js';
+
+const SWEEP_OPTIONS = { schedule: '0 * * * *', timeZone: 'UTC', timeoutSeconds: 1800, memory: '512MiB' };
+const SWEEP_BUDGET = 28 * MINUTE;
+
+const callable = (backend) =>
+  onCall(async ({ data, auth, rawRequest }) => {
+    try {
+      return (
+        (await backend.call(data?.action, data?.input, { token: auth?.token, ip: rawRequest.ip })) ?? null
+      );
+    } catch (error) {
+      throw toHttpsError(error, backend.log);
+    }
+  });
+
+const webhook = (backend, name) =>
+  onRequest(async ({ rawBody, headers }, response) => {
+    try {
+      await backend.webhook(name, { body: rawBody?.toString('utf8') ?? '', headers });
+      response.sendStatus(204);
+    } catch (error) {
+      response.sendStatus(toHttpsError(error, backend.log).httpErrorCode.status);
+    }
+  });
+
+function trigger(backend, name) {
+  const { on, document } = TRIGGERS[name];
+  const options = { document, retry: true };
+  return on === 'create'
+    ? onDocumentCreated(options, ({ params, data }) => backend.trigger(name, { params, after: data.data() }))
+    : onDocumentUpdated(options, ({ params, data }) =>
+        backend.trigger(name, { params, before: data.before.data(), after: data.after.data() }),
+      );
+}
+
+export function toCloudFunctions(backend) {
+  const each = (table, expose) => Object.keys(table).map((name) => [name, expose(backend, name)]);
+  return Object.fromEntries([
+    ...each(CALLABLES, callable),
+    ...each(WEBHOOKS, webhook),
+    ...each(TRIGGERS, trigger),
+    ['sweep', onSchedule(SWEEP_OPTIONS, () => backend.sweep({ budgetMs: SWEEP_BUDGET }))],
+  ]);
+}

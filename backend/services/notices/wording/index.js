@@ -1,0 +1,21 @@
+import autopay from './autopay.js';
+import documents from './documents.js';
+import leases from './leases.js';
+import messages from './messages.js';
+import payments from './payments.js';
+import reminders from './reminders.js';
+import repairs from './repairs.js';
+
+/**
+ * Every kind of notice, as `facts => { topic, role, title, body, link: { screen, params }, urgent }`.
+ * `topic` is what the user's preferences switch. An `urgent` notice goes out whatever they say.
+ */
+export const WORDING = {
+  ...autopay,
+  ...documents,
+  ...leases,
+  ...messages,
+  ...payments,
+  ...reminders,
+  ...repairs,
+};

@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { EmptyState } from '../src/components';
+import { CrashGuard } from '../src/components/shell/CrashGuard';
+import { DialogHost } from '../src/components/shell/DialogHost';
+import { FullPage } from '../src/components/shell/FullPage';
+import { ToastHost } from '../src/components/shell/ToastHost';
+import { PaletteProvider } from '../src/context/theme';
+import { useLaunch } from '../src/hooks/useLaunch';
+import { loadLaterScreens } from './navigation/laterScreens';
+import { RootNavigator } from './navigation/RootNavigator';
+
+function MissingAdapters({ names }) {
+  const message = `The setting DOORSILL_APP_ADAPTERS must name a module that provides: ${names.join(', ')}.`;
+  return (
+    <EmptyState
+      icon="construct-outline"
+      tone="waiting"
+      title="This build is missing a setting"
+      message={message}
+    />
+  );
+}
+
+export default function App() {
+  const { ready, missingAdapters, overlays } = useLaunch(loadLaterScreens);
+  if (!ready) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PaletteProvider>
+        <StatusBar style="light" />
+        <FullPage>
+          <CrashGuard>
+            {missingAdapters.length > 0 ? <MissingAdapters names={missingAdapters} /> : <RootNavigator />}
+            {overlays.map((AdapterOverlay, index) => (
+              <AdapterOverlay key={index} />
+            ))}
+            <DialogHost />
+            <ToastHost />
+          </CrashGuard>
+        </FullPage>
+      </PaletteProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export default {
+  SignIn: { path: 'sign-in', phases: ['signedOut', 'secondFactor', 'noProfile'] },
+};

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { usePalette } from '../../context/theme';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { FieldFrame, useFieldStyles } from './FieldFrame';
+
+/** Like every field it takes `label`, `value`, `onChange(value)`, `error` and `hint`. The rest goes to the input. */
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  icon,
+  trailing,
+  large,
+  onChange,
+  onBlur,
+  ...input
+}) {
+  const styles = useFieldStyles();
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+
+  function blur() {
+    setFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame label={!hideLabel && label} error={error} hint={hint}>
+      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} tone="soft" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={palette.soft}
+          maxFontSizeMultiplier={large ? 1.3 : undefined}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={blur}
+          style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function SearchField({ label, value, onChange }) {
+  const styles = useFieldStyles();
+  const clear = (
+    <IconButton
+      label="Clear search"
+      icon="close-circle"
+      tone="soft"
+      style={styles.endButton}
+      onPress={() => onChange('')}
+    />
+  );
+  return (
+    <TextField
+      hideLabel
+      label={label}
+      placeholder={label}
+      icon="search"
+      value={value}
+      onChange={onChange}
+      trailing={value !== '' && clear}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+    />
+  );
+}

@@ -1,0 +1,20 @@
+// Fields are in ./form, which the first screen does without.
+export { Avatar } from './Avatar';
+export { Banner } from './Banner';
+export { BrandMark } from './BrandMark';
+export { Button, IconButton, LinkButton } from './Button';
+export { Card, Divider, MoneyBlock, RowCard } from './Card';
+export { Chip, FilterChips } from './Chip';
+export { RadioRow, SwitchRow } from './ChoiceRow';
+export { CountBadge, withUnread } from './CountBadge';
+export { Icon, IconTile } from './Icon';
+export { ListScreen } from './ListScreen';
+export { Money } from './Money';
+export { Sheet } from './Overlay';
+export { ProgressBar } from './ProgressBar';
+export { Chevron, Fact, Row, Spread } from './Row';
+export { Screen, ScreenFrame } from './Screen';
+export { Section } from './Section';
+export { EmptyState, ErrorState, Loaded, Skeleton } from './States';
+export { Text } from './Text';
+export { Touchable } from './Touchable';

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+
+/** The questions that wait for an answer; the first is on show. */
+export const useQuestions = create(() => ({ questions: [] }));
+
+const ask = (question) =>
+  new Promise((resolve) =>
+    useQuestions.setState(({ questions }) => ({ questions: [...questions, { ...question, resolve }] })),
+  );
+
+/** Asks `{ title, message, confirmLabel, cancelLabel, destructive, icon }`, and resolves to true or false. */
+export const confirm = async (question) => Boolean(await ask(question));
+
+/** Offers `{ title, options: [{ value, label, detail, icon, tone }], selected }`. Resolves to a value, or null. */
+export const choose = ask;
+
+export function finishQuestion(question, answer) {
+  useQuestions.setState(({ questions }) => ({ questions: questions.filter((other) => other !== question) }));
+  question.resolve(answer);
+}

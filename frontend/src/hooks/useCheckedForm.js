@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { confirm } from '../context/dialogs';
+import { messageFor } from '../utils/errors';
+import { useTask } from './useTask';
+
+const LEAVE_QUESTION = {
+  title: 'Discard what you entered?',
+  message: 'It hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
+/**
+ * A form checked by the same schema as the server. `onSubmit` gets the schema's output.
+ * A refusal lands at its field or else in `problem`, and what was typed stays. Leaving a changed form asks
+ * first, unless `askBeforeLeaving` is false. The result is react-hook-form's, with `submit`, `busy` and `problem`.
+ */
+export function useCheckedForm({ schema, defaultValues, onSubmit, askBeforeLeaving = true }) {
+  const navigation = useNavigation();
+  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  const { isDirty, errors } = form.formState;
+  const submitting = useRef(false);
+
+  usePreventRemove(askBeforeLeaving && isDirty, async ({ data }) => {
+    if (submitting.current || (await confirm(LEAVE_QUESTION))) navigation.dispatch(data.action);
+  });
+
+  async function send(values) {
+    submitting.current = true;
+    try {
+      await onSubmit(values);
+    } finally {
+      submitting.current = false;
+    }
+  }
+
+  function showRefusal(error) {
+    const fields = Object.entries(error.details?.fields ?? {}).filter(
+      ([name]) => form.getValues(name) !== undefined,
+    );
+    for (const [name, message] of fields) form.setError(name, { message }, { shouldFocus: true });
+    if (fields.length === 0) form.setError('root', { message: messageFor(error) });
+  }
+
+  const [submit, busy] = useTask(() => form.handleSubmit(send)(), showRefusal);
+  return { ...form, submit, busy, problem: errors.root?.message };
+}

@@ -1,0 +1,95 @@
+import { create } from 'zustand';
+import { loadFirebase } from '../services/firebase';
+import { openSource } from '../services/sources';
+import {
+  dropServerCopies,
+  eraseAccountData,
+  openAccountData,
+  openDeviceData,
+  profileStore,
+} from './accountData';
+import { noteServerAnswering } from './connection';
+import { refreshFailed } from './records';
+
+const REATTACH_MS = 5000;
+
+/** `phase` is `starting`, `signedOut`, `secondFactor`, `noProfile` or `signedIn`. */
+export const sessionStore = create(() => ({ phase: 'starting', uid: null }));
+
+let loginUid = null;
+let profileSource = null;
+let holds = 0;
+let steps = Promise.resolve();
+
+/** Opening and erasing an account's data must not interleave. */
+const inTurn = (step) => (steps = steps.then(step).catch(console.error));
+
+const enter = (profile) =>
+  inTurn(async () => {
+    await openAccountData(profile.id);
+    profileStore.setState({ profile });
+    sessionStore.setState({ phase: 'signedIn', uid: profile.id });
+    noteServerAnswering(true);
+    refreshFailed();
+  });
+
+const leaveFor = (phase, uid, tidy = dropServerCopies) =>
+  inTurn(() => {
+    sessionStore.setState({ phase, uid });
+    noteServerAnswering(true);
+    return tidy();
+  });
+
+/** The user's own record says how far a login gets, and its listener shows whether the server is answering. */
+function followLogin() {
+  profileSource?.stop();
+  if (holds > 0) return;
+  const uid = loginUid;
+  if (!uid) return leaveFor('signedOut', null);
+
+  profileSource = openSource(
+    { doc: `users/${uid}` },
+    {
+      onData: ({ data }) => (data ? enter(data) : leaveFor('noProfile', uid)),
+      onOffline: () => inTurn(() => noteServerAnswering(false)),
+      onError(error) {
+        if (error.reason === 'not_found') return leaveFor('secondFactor', uid);
+        noteServerAnswering(false);
+        setTimeout(followLogin, REATTACH_MS);
+      },
+    },
+  );
+}
+
+/** Shows the last user's saved data at once. A profile is saved only after the second factor. */
+export async function resumeSession() {
+  await openDeviceData();
+  const uid = profileStore.getState().profile?.id ?? null;
+  sessionStore.setState({ phase: uid ? 'signedIn' : 'signedOut', uid });
+}
+
+export async function watchLogin() {
+  return (await loadFirebase()).login.watch((uid) => {
+    loginUid = uid;
+    followLogin();
+  });
+}
+
+/** Keeps the present screen through `task`, whose middle steps leave a login with no profile or an old token. */
+export async function holdSession(task) {
+  holds += 1;
+  followLogin();
+  try {
+    return await task();
+  } finally {
+    holds -= 1;
+    followLogin();
+  }
+}
+
+export const signOut = () =>
+  holdSession(async () => {
+    await (await loadFirebase()).login.signOut();
+    loginUid = null;
+    await leaveFor('signedOut', null, eraseAccountData);
+  });

@@ -1,0 +1,3 @@
+export const createLocalBilling = () => ({});
+
+export const StoreSheet = () => null;

@@ -1,0 +1,3 @@
+export const createLocalGateway = () => ({});
+
+export const ProcessorSheet = () => null;

@@ -1,0 +1,7 @@
+import { createBackend } from '@doorsill/backend/backend.js';
+import { toCloudFunctions } from '@doorsill/backend/routes/cloudFunctions.js';
+import { remoteServices } from '../services/remote.js';
+
+const backend = createBackend({ adapters: remoteServices });
+
+export default toCloudFunctions(backend);

@@ -1,0 +1,46 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `doorsill:/${path}`,
+  openSettings: jest.fn(),
+  openURL: jest.fn(),
+}));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
+jest.mock('../../../frontend/src/services/firebase', () => ({
+  configureFirebase() {},
+  loadFirebase: async () => jest.requireActual('./fakeServer').fakeFirebase,
+}));
+
+// The preset's Modal never reports its dismissal, which iOS does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { useEffect, useRef } = jest.requireActual('react');
+  function Modal({ visible = true, onDismiss, children }) {
+    const wasVisible = useRef(visible);
+    useEffect(() => {
+      if (wasVisible.current && !visible) onDismiss?.();
+      wasVisible.current = visible;
+    });
+    return visible ? children : null;
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../config/theme';
 import { makeStyles, OnNavy, useColor } from '../context/theme';
 
-export function Divider() {
-  return <View style={{ height: 1, backgroundColor: useColor('hairline') }} />;
+export function Divider({ style }) {
+  return <View style={[{ height: 1, backgroundColor: useColor('hairline') }, style]} />;
 }
 
 /** A card for free content. */

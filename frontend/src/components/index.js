@@ -18,3 +18,4 @@ export { Section } from './Section';
 export { EmptyState, ErrorState, Loaded, Skeleton } from './States';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
+export { StandingChip } from './StandingChip';

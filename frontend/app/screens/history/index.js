@@ -1,1 +1,4 @@
-export default { screens: {} };
+import { InvoiceScreen } from './InvoiceScreen';
+import { PaymentsScreen } from './PaymentsScreen';
+
+export default { screens: { Payments: PaymentsScreen, Invoice: InvoiceScreen } };

@@ -1,1 +1,1 @@
-export default {};
+export default { Invoice: { path: 'invoices/:invoiceId' } };

@@ -1,20 +1,60 @@
-import { EmptyState, Loaded, Money, MoneyBlock, Screen, Text } from '../../../src/components';
+import { formatDate } from '@doorsill/domain/calendar/format.js';
+import { upcomingRent } from '@doorsill/domain/leases/rentSchedule.js';
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState, Loaded, Row, RowCard, Screen } from '../../../src/components';
 import { useCurrentLease } from '../../../src/hooks/useLease';
+import { BalanceBlock } from './BalanceBlock';
+import { OpenCharges } from './OpenCharges';
+import { RecentPayments } from './RecentPayments';
+
+function UpcomingRow({ lease }) {
+  const { navigate } = useNavigation();
+  const next = upcomingRent(lease);
+  return (
+    <Row
+      icon="calendar-outline"
+      title={next ? `Upcoming: ${next.label}` : 'Your lease'}
+      detail={
+        next
+          ? `${formatMoney(next.amountCents)} due ${formatDate(next.dueDate)}`
+          : 'Its terms, and every charge and payment'
+      }
+      onPress={() => navigate('Lease', { leaseId: lease.id })}
+    />
+  );
+}
+
+function LeaseOverview({ lease }) {
+  return (
+    <>
+      <BalanceBlock lease={lease} />
+      <RowCard>
+        <UpcomingRow lease={lease} />
+      </RowCard>
+      <OpenCharges lease={lease} />
+      <RecentPayments />
+    </>
+  );
+}
+
+function NoLease() {
+  const { navigate } = useNavigation();
+  return (
+    <EmptyState
+      icon="key-outline"
+      title="No lease yet – ask your landlord for an invite."
+      message="It comes by email or text. Open its link, or type its code here."
+      action={{ label: 'Enter an invite code', onPress: () => navigate('JoinLease') }}
+    />
+  );
+}
 
 export function TenantHomeScreen() {
   return (
-    <Screen tab title="Doorsill">
+    <Screen tab title="Doorsill" offlineNote="Paying needs a connection.">
       <Loaded from={useCurrentLease()} what="your balance" block>
-        {(lease) =>
-          lease ? (
-            <MoneyBlock>
-              <Text variant="label">Balance due</Text>
-              <Money variant="balance" cents={lease.balanceCents} />
-            </MoneyBlock>
-          ) : (
-            <EmptyState icon="key-outline" title="No lease yet – ask your landlord for an invite." />
-          )
-        }
+        {(lease) => (lease ? <LeaseOverview lease={lease} /> : <NoLease />)}
       </Loaded>
     </Screen>
   );

@@ -1,0 +1,40 @@
+import { formatMoment } from '@doorsill/domain/calendar/format.js';
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { placeOf } from '@doorsill/domain/words.js';
+import { useNavigation } from '@react-navigation/native';
+import { Chip, Money, Row, Text } from '../../../src/components';
+import { STATUSES } from '../../../src/config/statuses';
+import { useCurrentLease } from '../../../src/hooks/useLease';
+
+function describeFee({ status, feeCents }) {
+  if (status === 'failed') return 'no fee taken';
+  return feeCents > 0 ? `fee ${formatMoney(feeCents)}` : 'no fee';
+}
+
+/** A `brief` row has the method's icon in place of the fee. */
+export function PaymentRow({ payment, brief }) {
+  const { navigate } = useNavigation();
+  const isForAnotherLease = useCurrentLease().data?.id !== payment.leaseId;
+  const date = formatMoment(payment.createdAt, 'short', payment.timeZone);
+
+  return (
+    <Row
+      icon={brief && (payment.methodKind === 'card' ? 'card-outline' : 'business-outline')}
+      title={brief ? date : `${date} · ${describeFee(payment)}`}
+      detail={`${payment.confirmationNumber}${payment.autopay ? ' · Autopay' : ''}`}
+      onPress={() => navigate('Receipt', { paymentId: payment.id })}
+      trailing={
+        <>
+          <Money cents={payment.amountCents} />
+          <Chip {...STATUSES.payment[payment.status]} />
+        </>
+      }
+    >
+      {isForAnotherLease && (
+        <Text variant="caption" numberOfLines={1}>
+          {placeOf(payment)}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import { dateAt } from '@doorsill/domain/calendar/format.js';
+import { openingInvoices } from '@doorsill/domain/leases/openingInvoices.js';
+import { checkNewTerm } from '@doorsill/domain/leases/term.js';
+import { atomically } from '../../services/atomic.js';
+import { issueInvite } from '../../services/invites/issueInvite.js';
+import { leaseOfLandlord } from '../../services/leaseAccess.js';
+import { endMomentOf, readPlace, recordOccupancy } from '../../services/leases/occupancy.js';
+import { postToLedger } from '../../services/ledger/postToLedger.js';
+import { readRecord } from '../../services/records.js';
+import { shardOf } from '../../services/sweep.js';
+import { openThread } from '../../services/threads.js';
+
+const newLease = ({ uid, user, now }, { unit, property }, terms) => ({
+  landlordId: uid,
+  propertyId: property.id,
+  unitId: unit.id,
+  propertyName: property.name,
+  propertyType: property.type,
+  addressText: property.addressText,
+  unitLabel: unit.label,
+  timeZone: property.timeZone,
+
+  tenantId: null,
+  tenantIds: [],
+  memberIds: [uid],
+  names: { [uid]: user.displayName },
+
+  ...terms,
+  currency: 'USD',
+  rentChanges: [],
+  leasePdfKey: null,
+  status: 'active',
+  billingStarted: false,
+  endsAt: endMomentOf({ ...terms, timeZone: property.timeZone }),
+  voidedByEnd: [],
+  cancelledAt: null,
+  createdAt: now,
+  shard: shardOf(uid),
+});
+
+export async function createLease(context, { id, unitId, contact, billEarlierDays, ...terms }) {
+  const inviteId = `${id}_first`;
+
+  await atomically(context, async (work) => {
+    const [saved, place] = await Promise.all([
+      work.get(`leases/${id}`),
+      readPlace(work, { unitId, landlordId: context.uid }),
+    ]);
+    if (saved) return leaseOfLandlord(saved, context.uid);
+
+    const today = dateAt(context.now, place.property.timeZone);
+    checkNewTerm(terms, today);
+    const lease = work.create(`leases/${id}`, newLease(context, place, terms));
+    recordOccupancy(work, place, { after: lease });
+    openThread(work, context, lease);
+    postToLedger(work, context, lease, (journal) => {
+      const invoices = openingInvoices(lease, { today, billEarlierDays });
+      journal.changeLease({ firstDueDate: invoices.find(({ kind }) => kind === 'rent').dueDate });
+      for (const invoice of invoices) journal.charge(invoice);
+    });
+    await issueInvite(work, context, lease, { id: inviteId, contact });
+  });
+
+  const { code, delivery } = await readRecord(context, `invites/${inviteId}`);
+  return { leaseId: id, inviteCode: code, delivery };
+}

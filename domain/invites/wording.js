@@ -1,0 +1,18 @@
+import { formatMoment } from '../calendar/format.js';
+import { unitName } from '../words.js';
+import { formatInviteCode } from './code.js';
+
+export const inviteHeadline = (lease) =>
+  `${lease.names[lease.landlordId]} invited you to pay rent for ${lease.propertyName}, ${unitName(lease.unitLabel)} with Doorsill.`;
+
+export const inviteDeadline = (invite, lease) =>
+  `The invite works once, until ${formatMoment(invite.expiresAt, 'medium', lease.timeZone)}.`;
+
+/** The invite as plain text, for an email, a text message or the share sheet. */
+export const inviteText = (invite, lease) =>
+  [
+    inviteHeadline(lease),
+    `Accept it at ${invite.link}`,
+    `Or enter this code in the app: ${formatInviteCode(invite.code)}`,
+    inviteDeadline(invite, lease),
+  ].join('\n');

@@ -1,17 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { shardOf } from '../sweep.js';
+import { attemptNumber, deliverNotice } from './deliverNotice.js';
 import { WORDING } from './wording/index.js';
 
-/** Records a notice for each of `userIds` in the same write as its cause. */
-export function recordNotice(work, context, { userIds, kind, leaseId = null, facts }) {
+/**
+ * Records a notice for each of `userIds` in the same write as its cause, and delivers it once that has landed.
+ * With `expiry`, `{ at, payableCents }`, it is not retried from `at`, nor once the lease's payable has changed.
+ */
+export function recordNotice(work, context, { userIds, kind, leaseId = null, facts, expiry = null }) {
   for (const userId of userIds) {
-    work.create(`notices/${randomUUID()}`, {
-      ...WORDING[kind](facts),
+    const { urgent = false, tone = urgent ? 'bad' : 'brand', ...wording } = WORDING[kind](facts);
+    const notice = work.create(`notices/${randomUUID()}`, {
+      ...wording,
+      urgent,
+      tone,
       userId,
       kind,
       leaseId,
+      expiry,
+      delivery: null,
+      ...attemptNumber(1, context.now),
       createdAt: context.now,
       shard: shardOf(userId),
     });
+    work.afterCommit(() => deliverNotice(context, notice));
   }
 }

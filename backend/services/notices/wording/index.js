@@ -9,6 +9,7 @@ import repairs from './repairs.js';
 /**
  * Every kind of notice, as `facts => { topic, role, title, body, link: { screen, params }, urgent }`.
  * `topic` is what the user's preferences switch. An `urgent` notice goes out whatever they say.
+ * It may add a `tone` for its icon, and for its email an `actionLabel` and a list of `items`.
  */
 export const WORDING = {
   ...autopay,

@@ -6,11 +6,14 @@ const PAGE_SIZE = 200;
 const RECORDS_AT_ONCE = 16;
 
 /** Fits Firestore's limit of 30 values in an `in` filter, and divides evenly in many ways. */
-const SHARDS = Array.from({ length: 24 }, (_, shard) => shard);
+export const SHARD_COUNT = 24;
 
 /** Every swept record stores `shard`. A landlord's records share one, so their tasks keep their order. */
 export const shardOf = (ownerId) =>
-  createHash('sha256').update(ownerId).digest().readUInt32BE() % SHARDS.length;
+  createHash('sha256').update(ownerId).digest().readUInt32BE() % SHARD_COUNT;
+
+/** Whether a due time, which is null where nothing is due, has been reached. */
+export const hasCome = (dueAt, { now }) => typeof dueAt === 'number' && dueAt <= now;
 
 async function* duePages({ db, now }, { collection, dueField }, shards) {
   const first = db
@@ -22,7 +25,7 @@ async function* duePages({ db, now }, { collection, dueField }, shards) {
 
   for (let query = first; query;) {
     const { docs } = await query.get();
-    yield docs.map(toRecord);
+    if (docs.length > 0) yield docs.map(toRecord);
     query = docs.length === PAGE_SIZE && first.startAfter(docs.at(-1));
   }
 }
@@ -31,27 +34,40 @@ async function* duePages({ db, now }, { collection, dueField }, shards) {
  * Runs each task, `{ collection, dueField, run(context, record) }`, on the records whose `dueField` has come.
  * `run` reads the record again and moves or clears that field in the same write as its effect. So a sweep
  * that is repeated, or cut off at `budgetMs`, loses nothing. `part` of `parts` takes one share of the records.
+ * A sweep can last half an hour, so each page takes its time from `clock` anew.
  */
-export async function runSweep(context, tasks, { part = 0, parts = 1, budgetMs = Infinity } = {}) {
-  const shards = SHARDS.filter((shard) => shard % parts === part);
+export async function runSweep(context, tasks, options = {}) {
+  const { part = 0, parts = 1, budgetMs = Infinity, clock = { now: () => context.now } } = options;
+  const shards = [...Array(SHARD_COUNT).keys()].filter((shard) => shard % parts === part);
   const stopAt = performance.now() + budgetMs;
-  const report = { handled: {}, failed: 0, finished: false };
+  const report = { handled: {}, failed: 0, finished: true };
+
+  async function survive(what, step) {
+    try {
+      await step();
+    } catch (error) {
+      report.failed += 1;
+      context.log.error(`The sweep failed on ${what}`, error);
+    }
+  }
+
+  async function runTask(name, task) {
+    for await (const page of duePages(context, task, shards)) {
+      const present = { ...context, now: await clock.now() };
+      const handle = (record) =>
+        survive(`${name} for ${record.id}`, async () => {
+          await task.run(present, record);
+          report.handled[name] += 1;
+        });
+      await pMap(page, handle, { concurrency: RECORDS_AT_ONCE });
+      report.finished = performance.now() < stopAt;
+      if (!report.finished) return;
+    }
+  }
 
   for (const [name, task] of Object.entries(tasks)) {
     report.handled[name] = 0;
-    const handle = async (record) => {
-      try {
-        await task.run(context, record);
-        report.handled[name] += 1;
-      } catch (error) {
-        report.failed += 1;
-        context.log.error(`The sweep's ${name} task failed on ${record.id}`, error);
-      }
-    };
-    for await (const page of duePages(context, task, shards)) {
-      await pMap(page, handle, { concurrency: RECORDS_AT_ONCE });
-      if (page.length > 0 && performance.now() >= stopAt) return report;
-    }
+    if (report.finished) await survive(name, () => runTask(name, task));
   }
-  return { ...report, finished: true };
+  return report;
 }

@@ -1,7 +1,7 @@
 import { dayIn, laterOf, monthOf, nextDayOfMonth, plusDays, plusMonths } from '../calendar/dates.js';
 import { formatDate } from '../calendar/format.js';
 
-const DAYS_ISSUED_AHEAD = 10;
+export const DAYS_ISSUED_AHEAD = 10;
 
 export const firstDueDate = ({ today, startDate, dueDay }) =>
   nextDayOfMonth(laterOf(today, startDate), dueDay);

@@ -49,14 +49,21 @@ const applyCredit = (account, asOf) =>
 export const addInvoice = (account, invoice, today) =>
   applyCredit({ ...account, invoices: [...account.invoices, withShares(invoice, [])] }, today);
 
-/** What had been paid on the invoice becomes credit. */
+/** What had been paid on the invoice becomes credit. What had only been waived does not. */
 export function voidInvoice(account, invoiceId, today) {
   const voided = account.invoices.find(({ id }) => id === invoiceId);
-  const credits = voided.paidBy.reduce((all, share) => changeShare(all, share, share.cents), account.credits);
+  const credits = voided.paidBy
+    .filter(({ waiver }) => !waiver)
+    .reduce((all, share) => changeShare(all, share, share.cents), account.credits);
   const invoices = account.invoices.map((invoice) =>
     invoice === voided ? { ...withShares(invoice, []), status: 'void' } : invoice,
   );
   return applyCredit({ ...account, invoices, credits }, today);
+}
+
+export function reinstateInvoice(account, invoiceId, today) {
+  const reopen = (invoice) => (invoice.id === invoiceId ? withShares(invoice, invoice.paidBy) : invoice);
+  return applyCredit({ ...account, invoices: account.invoices.map(reopen) }, today);
 }
 
 /** Removes a source's money: its credit first, then what it paid, newest first. Other credit fills the gap. */

@@ -1,6 +1,14 @@
-import { monthOf } from '../calendar/dates.js';
+import { earlierOf, laterOf, monthOf } from '../calendar/dates.js';
 import { dueDateAfter, rentToIssue } from '../leases/rentSchedule.js';
-import { addInvoice, netOwedCents, receive, summarise, takeBack, voidInvoice } from './account.js';
+import {
+  addInvoice,
+  netOwedCents,
+  receive,
+  reinstateInvoice,
+  summarise,
+  takeBack,
+  voidInvoice,
+} from './account.js';
 import { isRemainder, unpaidCents } from './invoices.js';
 
 const BLANK_ENTRY = {
@@ -32,6 +40,15 @@ const workingCopy = ({ id, kind, label, periodMonth, dueDate, amountCents, paidC
   paidBy,
   status,
 });
+
+/** The span of billed rent only widens, so billing an earlier month never has a later one issued again. */
+function rentBilledWith({ dueDay, firstDueDate, nextDueDate }, dueDate) {
+  const following = dueDateAfter(dueDate, dueDay);
+  return {
+    firstDueDate: earlierOf(firstDueDate ?? dueDate, dueDate),
+    nextDueDate: laterOf(nextDueDate ?? following, following),
+  };
+}
 
 /**
  * Turns what happens on a lease into ledger entries and the account that follows from them.
@@ -73,7 +90,7 @@ export class Journal {
 
   charge({ id, kind, label, dueDate, amountCents }, details) {
     const invoice = { id, kind, label, periodMonth: monthOf(dueDate), dueDate, amountCents };
-    if (kind === 'rent') this.changeLease({ nextDueDate: dueDateAfter(dueDate, this.lease.dueDay) });
+    if (kind === 'rent') this.changeLease(rentBilledWith(this.lease, dueDate));
     return this.post(addInvoice(this.account, invoice, this.today), {
       type: 'charge',
       label,
@@ -93,11 +110,19 @@ export class Journal {
     return this.post(voidInvoice(this.account, invoice.id, this.today), entry);
   }
 
-  /** Lowers what is owed without any money arriving. */
-  credit({ label, amountCents, targetInvoiceId = null }, details) {
+  /** Bills a void invoice again, as when a lease that was cut short is extended. */
+  reinstateInvoice(invoice, details) {
+    this.include([invoice]);
+    const entry = { type: 'charge', label: invoice.label, invoiceId: invoice.id, ...details };
+    return this.post(reinstateInvoice(this.account, invoice.id, this.today), entry);
+  }
+
+  /** Lowers what is owed without any money arriving. A `waiver` forgives its invoice, and lapses if that is voided. */
+  credit({ label, amountCents, targetInvoiceId = null, waiver = false }, details) {
     const sourceId = `credit_${(this.lease.entryCount ?? 0) + 1}`;
     const source = {
       sourceId,
+      waiver,
       label,
       date: this.today,
       paymentId: null,
@@ -110,6 +135,10 @@ export class Journal {
       asOf: this.today,
     });
     return this.post(account, { type: 'credit', label, invoiceId: targetInvoiceId, allocations, ...details });
+  }
+
+  waive(invoice, amountCents, label) {
+    return this.credit({ label, amountCents, targetInvoiceId: invoice.id, waiver: true });
   }
 
   /** Notes money in flight. It keeps today's idea of what is due, so it lands where the tenant was shown. */
@@ -168,12 +197,7 @@ export class Journal {
 
     this.account.invoices.forEach((invoice, index) => {
       const reopenedCents = unpaidCents(invoice) - unpaidCents(before[index]);
-      if (reopenedCents > 0)
-        this.credit({
-          label: 'Waived with the refund',
-          amountCents: reopenedCents,
-          targetInvoiceId: invoice.id,
-        });
+      if (reopenedCents > 0) this.waive(invoice, reopenedCents, 'Waived with the refund');
     });
     return entry;
   }
@@ -183,7 +207,7 @@ export class Journal {
     for (const invoice of summarise(this.account).openInvoices) {
       const amountCents = unpaidCents(invoice);
       if (isRemainder(amountCents) && invoice.inFlightCents === 0) {
-        this.credit({ label: 'Remainder written off', amountCents, targetInvoiceId: invoice.id });
+        this.waive(invoice, amountCents, 'Remainder written off');
       }
     }
   }

@@ -1,8 +1,5 @@
 import { atomically } from '../../services/atomic.js';
-import { postToLedger } from '../../services/ledger/postToLedger.js';
+import { issueDueRent } from '../../services/ledger/postToLedger.js';
 
-export function issueInvoices(context, { id }) {
-  return atomically(context, async (work) => {
-    postToLedger(work, context, await work.get(`leases/${id}`), (journal) => journal.issueRent());
-  });
-}
+export const issueInvoices = (context, { id }) =>
+  atomically(context, async (work) => issueDueRent(work, context, await work.get(`leases/${id}`)));

@@ -6,6 +6,7 @@ import { oldestUncovered } from '@doorsill/domain/ledger/invoices.js';
 import { Journal } from '@doorsill/domain/ledger/journal.js';
 import { fileInvoice } from '../documents/fileDocument.js';
 import { scheduleReminders } from '../reminders/scheduleReminders.js';
+import { hasCome } from '../sweep.js';
 
 const paidState = ({ paidCents, paidBy, status }) => ({
   paidCents,
@@ -52,6 +53,12 @@ export function postToLedger(work, context, lease, record) {
     scheduleReminders(work, context, posted, stored);
   }
   return posted;
+}
+
+/** Issues the rent invoices whose day has come, if any. Returns the lease as it will be stored. */
+export function issueDueRent(work, context, lease) {
+  if (!hasCome(lease.nextInvoiceAt, context)) return lease;
+  return postToLedger(work, context, lease, (journal) => journal.issueRent());
 }
 
 /** The invoices that hold a payment's money, for `journal.include`. Read them after the lease. */

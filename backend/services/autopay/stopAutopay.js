@@ -1,0 +1,38 @@
+import { placeOf } from '@doorsill/domain/words.js';
+import { recordNotice } from '../notices/recordNotice.js';
+
+/** Turns off an autopay that `work` has read, and tells its tenant why. `unpaid` names rent left for them to pay. */
+export function switchOff(work, context, { autopay, lease, reason, unpaid = null }) {
+  work.update(`autopays/${autopay.id}`, {
+    enabled: false,
+    stopReason: reason,
+    nextRunDate: null,
+    nextRunAt: null,
+    skippedPeriod: null,
+    updatedAt: context.now,
+  });
+  if (reason === 'account_deleted') return;
+  recordNotice(work, context, {
+    userIds: [autopay.tenantId],
+    kind: 'autopay_off',
+    leaseId: lease.id,
+    facts: { leaseId: lease.id, place: placeOf(lease), methodLabel: autopay.methodLabel, reason, unpaid },
+  });
+}
+
+/**
+ * Turns off, as part of `work`, every autopay that matches `{ methodId }`, `{ leaseId }`, `{ tenantId }` or
+ * several of them. `reason` is one of `STOP_REASONS`, or `account_deleted`, which tells nobody. Returns how many.
+ */
+export async function stopAutopay(work, context, match, reason) {
+  const filters = Object.entries(match);
+  if (filters.length === 0) throw new Error('stopAutopay needs a method, a lease or a tenant.');
+
+  const enabled = context.db.collection('autopays').where('enabled', '==', true);
+  const autopays = await work.query(
+    filters.reduce((query, [field, id]) => query.where(field, '==', id), enabled),
+  );
+  const leases = await work.getAll(autopays.map(({ leaseId }) => `leases/${leaseId}`));
+  autopays.forEach((autopay, index) => switchOff(work, context, { autopay, lease: leases[index], reason }));
+  return autopays.length;
+}

@@ -1,0 +1,69 @@
+import { daysBetween, laterOf, plusDays } from '../calendar/dates.js';
+import { rentInvoiceId, upcomingRent } from '../leases/rentSchedule.js';
+import { isRemainder, isRent, needsPayment, uncoveredCents } from '../ledger/invoices.js';
+import { Journal } from '../ledger/journal.js';
+import { sumOf } from '../money/arithmetic.js';
+import { isMissed, periodPaidOn, runDateAfter } from './days.js';
+
+const CHARGES_SHOWN = 3;
+const DAYS_LOOKED_AHEAD = 3650;
+
+export const autopayId = (leaseId, tenantId) => `${leaseId}_${tenantId}`;
+
+/** A payment with this id can be created once, which is what allows one attempt per tenant and invoice. */
+export const autopayPaymentId = (invoiceId, tenantId) => `auto_${invoiceId}_${tenantId}`;
+
+/** What a run on `runDate` asks for: all that its invoice lacks, with any remainders of rent. Null for nothing. */
+export function chargeOn(lease, { triedPeriods, skippedPeriod }, runDate) {
+  const periodMonth = periodPaidOn(lease, runDate);
+  const invoice = lease.openInvoices.find(({ id }) => id === rentInvoiceId(lease.id, periodMonth));
+  if (!invoice || !needsPayment(invoice) || triedPeriods.includes(periodMonth)) return null;
+
+  const remainders = lease.openInvoices.filter(
+    (other) => isRent(other) && isRemainder(uncoveredCents(other)),
+  );
+  return {
+    runDate,
+    periodMonth,
+    invoiceId: invoice.id,
+    label: invoice.label,
+    daysLate: Math.max(daysBetween(invoice.dueDate, runDate), 0),
+    amountCents: sumOf([invoice, ...remainders], uncoveredCents),
+    skipped: periodMonth === skippedPeriod,
+  };
+}
+
+function leaseAfter(lease, date, record) {
+  const journal = new Journal(lease, date);
+  record(journal);
+  return { ...lease, ...journal.close().leaseChanges };
+}
+
+const hasRentFrom = (lease, periodMonth) =>
+  Boolean(lease.billingStarted && upcomingRent(lease)) ||
+  lease.openInvoices.some((invoice) => invoice.periodMonth >= periodMonth);
+
+/** The next charges, a skipped one among them, found by playing the coming runs against the lease's account. */
+export function nextCharges(lease, autopay, today) {
+  const charges = [];
+  const horizon = plusDays(today, DAYS_LOOKED_AHEAD);
+  let future = lease;
+  for (let runDate = autopay.nextRunDate; runDate < horizon; runDate = runDateAfter(runDate)) {
+    if (charges.length === CHARGES_SHOWN || !hasRentFrom(future, periodPaidOn(lease, runDate))) break;
+    future = leaseAfter(future, runDate, (journal) => journal.issueRent());
+    const charge = chargeOn(future, autopay, runDate);
+    if (!charge || isMissed(runDate, today) || charge.invoiceId === charges.at(-1)?.invoiceId) continue;
+
+    charges.push({ ...charge, runDate: laterOf(runDate, today) });
+    const payment = { id: runDate, amountCents: charge.amountCents, targetInvoiceId: charge.invoiceId };
+    if (!charge.skipped) future = leaseAfter(future, runDate, (journal) => journal.expect(payment));
+  }
+  return charges;
+}
+
+export const chargeFor = (charges, invoiceId) =>
+  charges.find((charge) => charge.invoiceId === invoiceId && !charge.skipped) ?? null;
+
+/** The open invoices that none of `charges` will pay. */
+export const leftToPayByHand = (lease, charges) =>
+  lease.openInvoices.filter((invoice) => needsPayment(invoice) && !chargeFor(charges, invoice.id));

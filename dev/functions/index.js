@@ -1,7 +1,8 @@
 import { createBackend } from '@doorsill/backend/backend.js';
 import { toCloudFunctions } from '@doorsill/backend/routes/cloudFunctions.js';
 import { remoteServices } from '../services/remote.js';
+import { mediaMirror } from './mediaMirror.js';
 
 const backend = createBackend({ adapters: remoteServices });
 
-export default toCloudFunctions(backend);
+export default { ...toCloudFunctions(backend), mediaMirror: mediaMirror(backend) };

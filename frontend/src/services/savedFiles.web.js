@@ -1,5 +1,43 @@
-import { clear, createStore } from 'idb-keyval';
+import { clear, createStore, del, get, set } from 'idb-keyval';
+import { downloadFailure } from '../utils/fileErrors';
 
 const files = createStore('doorsill', 'files');
+const addresses = new Map();
+let untilErased = new AbortController();
 
-export const eraseSavedFiles = () => clear(files);
+export async function savedFileUri(key) {
+  const blob = await get(key, files);
+  if (!blob) return null;
+  if (!addresses.has(key)) addresses.set(key, URL.createObjectURL(blob));
+  return addresses.get(key);
+}
+
+async function download(uri, options) {
+  const response = await fetch(uri, options).catch(() => null);
+  const blob = response?.ok && (await response.blob().catch(() => null));
+  if (!blob) throw downloadFailure(response?.status);
+  return blob;
+}
+
+export async function saveFile(key, uri, { headers } = {}) {
+  const { signal } = untilErased;
+  if (!(await get(key, files))) await set(key, await download(uri, { headers, signal }), files);
+  return savedFileUri(key);
+}
+
+function dropAddress(key) {
+  URL.revokeObjectURL(addresses.get(key));
+  addresses.delete(key);
+}
+
+export function removeSavedFile(key) {
+  dropAddress(key);
+  return del(key, files);
+}
+
+export function eraseSavedFiles() {
+  untilErased.abort();
+  untilErased = new AbortController();
+  [...addresses.keys()].forEach(dropAddress);
+  return clear(files);
+}

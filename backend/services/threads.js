@@ -3,7 +3,11 @@ export function openThread(work, context, lease) {
   work.create(`threads/${lease.id}`, {
     leaseId: lease.id,
     landlordId: lease.landlordId,
+    propertyId: lease.propertyId,
     lastMessage: null,
+    unread: {},
+    unreadBy: [],
+    notifiedAt: {},
     updatedAt: context.now,
   });
 }

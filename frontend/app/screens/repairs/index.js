@@ -1,1 +1,3 @@
-export default { screens: {} };
+import { useCourier } from '../../../src/hooks/outbox/useOutbox';
+
+export default { screens: {}, background: [useCourier] };

@@ -1,0 +1,38 @@
+import { sumOf } from '../money/arithmetic.js';
+import { firstDayOf, lastDayOf, periodName } from './periods.js';
+
+/** The ledger entries that move rent to or from the landlord. No other type is ever counted as rent. */
+export const LINE_TYPES = { payment: 'Payment', return: 'Return', refund: 'Refund' };
+
+export const ALL_PROPERTIES = 'All properties';
+
+/** Which ledger entries a statement holds. Home, the statement and its exports all select with this. */
+export const statementFilters = ({ landlordId, propertyId, period }) => [
+  ['landlordId', '==', landlordId],
+  ...(propertyId ? [['propertyId', '==', propertyId]] : []),
+  ['type', 'in', Object.keys(LINE_TYPES)],
+  ['date', '>=', firstDayOf(period)],
+  ['date', '<=', lastDayOf(period)],
+];
+
+export const statementLine = (entry, lease) => ({
+  date: entry.date,
+  type: entry.type,
+  propertyName: lease.propertyName,
+  unitLabel: lease.unitLabel,
+  tenantName: lease.names[entry.payerId] ?? 'Former tenant',
+  confirmationNumber: entry.confirmationNumber,
+  collectedCents: entry.collectedCents,
+  feeCents: entry.feeCents,
+});
+
+/** Tenants pay the fee on top of the rent, so it is shown and never deducted. */
+export const netCentsOf = ({ collectedCents }) => collectedCents;
+
+export const totalsOf = (lines) => ({
+  collectedCents: sumOf(lines, (line) => line.collectedCents),
+  feeCents: sumOf(lines, (line) => line.feeCents),
+});
+
+export const statementTitle = ({ period, propertyName }) =>
+  `${periodName(period)} statement, ${propertyName ?? ALL_PROPERTIES.toLowerCase()}`;

@@ -1,3 +1,9 @@
+const signedOut = (path) => ({ path, phases: ['signedOut'] });
+
 export default {
-  SignIn: { path: 'sign-in', phases: ['signedOut', 'secondFactor', 'noProfile'] },
+  Intro: signedOut('welcome'),
+  SignIn: signedOut('sign-in'),
+  SignUp: signedOut('sign-up'),
+  NewProfile: { path: 'new-profile', phases: ['noProfile', 'secondFactor'] },
+  Profile: { path: 'profile' },
 };

@@ -1,0 +1,3 @@
+import { call } from '../../services/api';
+
+export const becomeLandlord = () => call('account.becomeLandlord');

@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import { METHOD_PROBLEMS, methodProblem } from '@doorsill/domain/payments/methods.js';
+import { invalidField, notFound } from '@doorsill/domain/refusal.js';
+import { atomically } from '../atomic.js';
+
+/** Derived from the processor's id, so that saving twice makes one record and a webhook finds it. */
+export const methodPathFor = (processorMethodId) =>
+  `paymentMethods/method_${createHash('sha256').update(processorMethodId).digest('hex').slice(0, 32)}`;
+
+/** All that we keep of what the processor knows about a method. */
+export const methodFacts = ({ id, customerId, kind, label, funding, expiresMonth, status }) => ({
+  processorMethodId: id,
+  processorCustomerId: customerId,
+  kind,
+  label,
+  funding,
+  expiresMonth,
+  status,
+});
+
+export const methodsOf = ({ db }, uid) => db.collection('paymentMethods').where('userId', '==', uid);
+
+export function methodOfUser(method, uid) {
+  if (method?.userId !== uid) throw notFound('payment method');
+  return method;
+}
+
+export function usableMethod(method, uid, today) {
+  const problem = methodProblem(methodOfUser(method, uid), today);
+  if (problem) throw invalidField('methodId', METHOD_PROBLEMS[problem].advice);
+  return method;
+}
+
+/** Follows a change at the processor, such as a verified account or a reissued card. */
+export const syncMethod = (context, processorMethodId) =>
+  atomically(context, async (work) => {
+    const path = methodPathFor(processorMethodId);
+    const method = (await work.get(path)) && (await context.processor.getMethod(processorMethodId));
+    if (method) work.update(path, methodFacts(method));
+  });
+
+/** The bank has withdrawn its leave to charge this method. */
+export async function blockMethod(work, _context, methodId) {
+  const path = `paymentMethods/${methodId}`;
+  if (await work.get(path)) work.update(path, { status: 'blocked' });
+}

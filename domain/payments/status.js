@@ -1,0 +1,48 @@
+import { DAY, HOUR, MINUTE } from '../durations.js';
+
+export const PREVIEW_LIFE = 15 * MINUTE;
+export const PENDING_LIFE = 30 * MINUTE;
+
+const PROCESSING_CHECK = { card: 30 * MINUTE, bank: 6 * HOUR };
+// Most returns come within five business days and a few after 60 days. Their webhooks can be lost too.
+const SETTLED_CHECKS = [8 * DAY, 30 * DAY, 65 * DAY];
+
+export const isInFlight = ({ status }) => status === 'pending' || status === 'processing';
+
+/** The refunds that the payment does not know of yet. Only rent is on the ledger, so they stop at its amount. */
+function newRefunds(payment, charge) {
+  let leftCents = payment.amountCents - payment.refundedCents;
+  return charge.refunds
+    .filter(({ id }) => !payment.refundIds.includes(id))
+    .map((refund) => {
+      const amountCents = Math.min(refund.amountCents, leftCents);
+      leftCents -= amountCents;
+      return { ...refund, type: 'refund', amountCents, isLast: leftCents === 0 };
+    })
+    .filter(({ amountCents }) => amountCents > 0);
+}
+
+function stepsInFlight(payment, charge) {
+  if (charge.status === 'succeeded') return [{ type: 'settle' }, ...newRefunds(payment, charge)];
+  if (charge.status === 'failed' || charge.status === 'returned') return [{ type: 'fail' }];
+  if (payment.status === 'processing') return [];
+  if (charge.status === 'processing') return [{ type: 'process' }];
+  return payment.nextAction ? [] : [{ type: 'awaitCheck' }];
+}
+
+/** The steps that bring a payment up to the processor's `charge`. An older state of the charge gives none. */
+export function stepsToward(payment, charge) {
+  if (isInFlight(payment)) return stepsInFlight(payment, charge);
+  if (payment.status !== 'succeeded') return [];
+  const refunds = newRefunds(payment, charge);
+  const isReturned = charge.status === 'returned' && !refunds.at(-1)?.isLast;
+  return isReturned ? [...refunds, { type: 'return' }] : refunds;
+}
+
+/** When the sweep should next ask the processor about a payment, or null for never. */
+export function nextCheckAt({ status, methodKind, createdAt, settledAt }, now) {
+  if (status === 'pending') return createdAt + PENDING_LIFE;
+  if (status === 'processing') return now + PROCESSING_CHECK[methodKind];
+  if (status !== 'succeeded') return null;
+  return SETTLED_CHECKS.map((age) => settledAt + age).find((at) => at > now) ?? null;
+}

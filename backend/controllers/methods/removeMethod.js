@@ -1,6 +1,7 @@
 import { dateAt } from '@doorsill/domain/calendar/format.js';
 import { preferredMethod } from '@doorsill/domain/payments/methods.js';
 import { atomically } from '../../services/atomic.js';
+import { stopAutopay } from '../../services/autopay/stopAutopay.js';
 import { methodOfUser, methodsOf } from '../../services/payments/methods.js';
 import { readRecord } from '../../services/records.js';
 
@@ -16,5 +17,6 @@ export async function removeMethod(context, { methodId }) {
     const next = preferredMethod(others, [user.defaultMethodId], dateAt(now, 'UTC'));
     work.update(`users/${uid}`, { defaultMethodId: next?.id ?? null });
     work.delete(path);
+    await stopAutopay(work, context, { methodId }, 'method_removed');
   });
 }

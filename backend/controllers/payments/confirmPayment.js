@@ -13,28 +13,20 @@ import { offerPreview } from '../../services/payments/previews.js';
 import { startPayment } from '../../services/payments/startPayment.js';
 import { submitPayment } from '../../services/payments/submitPayment.js';
 
-const EXPIRED = { reason: 'preview_expired', what: 'Those figures were out of date.' };
-
-const refusalFor = ({ reason, what }, preview) =>
-  new Refusal(reason, `${what} You haven’t been charged for this payment.`, { preview });
+const EXPIRED = ['preview_expired', 'Those figures were out of date.'];
 
 function changeSince(preview, { lease, schedule, now }) {
   if (lease.payableCents !== preview.payableCents) {
     const left = formatMoney(Math.max(lease.payableCents, 0));
-    return { reason: 'balance_changed', what: `Your balance changed: ${left} is left to pay.` };
+    return ['balance_changed', `Your balance changed: ${left} is left to pay.`];
   }
   if (!isDeepStrictEqual(schedule, preview.schedule))
-    return { reason: 'fee_changed', what: 'Our fees changed.' };
+    return ['fee_changed', 'Our fees changed a moment ago.'];
   return now >= preview.expiresAt ? EXPIRED : null;
 }
 
-/** Gives `{ payment }`, or `{ refusal }`, which is returned so that its fresh preview is committed. */
-async function acceptPreview(work, context, id) {
+async function payPreview(work, context, preview) {
   const { uid, now } = context;
-  const [existing, preview] = await work.getAll([`payments/${id}`, `previews/${id}`]);
-  if (existing?.tenantId === uid) return { payment: existing };
-  if (preview?.userId !== uid) return { refusal: refusalFor(EXPIRED, null) };
-
   const [lease, method, fees, payoutAccount] = await work.getAll([
     `leases/${preview.leaseId}`,
     `paymentMethods/${preview.methodId}`,
@@ -45,26 +37,35 @@ async function acceptPreview(work, context, id) {
   usableMethod(method, uid, today);
   requirePayouts(payoutAccount);
 
-  // A preview is spent by its first answer. A twin of this call that got there first makes this one look again.
-  work.delete(`previews/${id}`);
-  const { amountCents, feeCents, invoiceId } = preview;
+  const { id, amountCents, feeCents, invoiceId } = preview;
   const schedule = feeScheduleFrom(fees);
   const change = changeSince(preview, { lease, schedule, now });
   if (change) {
-    const terms = {
-      lease,
-      method,
-      invoiceId,
-      schedule,
-      amountCents: Math.min(amountCents, maxPaymentCents(lease, today)),
-    };
-    return {
-      refusal: refusalFor(change, canTakePayment(lease, today) ? offerPreview(work, context, terms) : null),
-    };
+    const allowedCents = Math.min(amountCents, maxPaymentCents(lease, today));
+    const terms = { lease, method, invoiceId, schedule, amountCents: allowedCents };
+    throw new Refusal(...change, {
+      preview: canTakePayment(lease, today) ? offerPreview(work, context, terms) : null,
+    });
   }
 
   const details = { id, lease, method, amountCents, feeCents, targetInvoiceId: invoiceId };
   return { payment: startPayment(work, context, details), payoutAccount };
+}
+
+/**
+ * A preview is spent by its first answer, so a refusal is committed before it is thrown. That makes it final,
+ * and a call that has lost to its twin looks again and finds the twin's payment.
+ */
+async function spendPreview(work, context, id) {
+  const [payment, preview] = await work.getAll([`payments/${id}`, `previews/${id}`]);
+  if (payment?.tenantId === context.uid) return { payment };
+  if (preview?.userId !== context.uid) throw new Refusal(...EXPIRED, { preview: null });
+
+  work.delete(`previews/${id}`);
+  return payPreview(work, context, preview).catch((error) => {
+    if (error instanceof Refusal) return { refusal: error };
+    throw error;
+  });
 }
 
 // Processors forget idempotency keys in time, so only a prompt repeat may reach one again.
@@ -73,7 +74,7 @@ const awaitsProcessor = (payment, now) =>
 
 export async function confirmPayment(context, { previewId }) {
   const { refusal, payment, payoutAccount } = await atomically(context, (work) =>
-    acceptPreview(work, context, previewId),
+    spendPreview(work, context, previewId),
   );
   if (refusal) throw refusal;
   return awaitsProcessor(payment, context.now) ? submitPayment(context, payment, payoutAccount) : payment;

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { METHOD_PROBLEMS, methodProblem } from '@doorsill/domain/payments/methods.js';
 import { invalidField, notFound } from '@doorsill/domain/refusal.js';
 import { atomically } from '../atomic.js';
+import { stopAutopay } from '../autopay/stopAutopay.js';
 
 /** Derived from the processor's id, so that saving twice makes one record and a webhook finds it. */
 export const methodPathFor = (processorMethodId) =>
@@ -40,7 +41,8 @@ export const syncMethod = (context, processorMethodId) =>
   });
 
 /** The bank has withdrawn its leave to charge this method. */
-export async function blockMethod(work, _context, methodId) {
+export async function blockMethod(work, context, methodId) {
   const path = `paymentMethods/${methodId}`;
   if (await work.get(path)) work.update(path, { status: 'blocked' });
+  await stopAutopay(work, context, { methodId }, 'mandate_revoked');
 }

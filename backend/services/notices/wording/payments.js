@@ -35,10 +35,12 @@ function explain({ failure }) {
 
 export default {
   paymentSucceeded: toTenant(({ payment, amount, place }) => ({
+    tone: 'good',
     title: payment.autopay ? `Autopay paid ${amount}` : `You paid ${amount}`,
     body: `Your payment for ${place} has cleared, with a fee of ${formatMoney(payment.feeCents)}. Confirmation number ${payment.confirmationNumber}.`,
   })),
   paymentFailed: toTenant(({ payment, amount, place, refusedAtOnce }) => ({
+    tone: 'bad',
     title: payment.autopay ? 'Autopay didn’t go through' : 'Your payment didn’t go through',
     body: `${amount} for ${place} wasn’t paid. ${explain(payment)}${payment.autopay ? ' Autopay won’t try this one again.' : ''}`,
     urgent: !refusedAtOnce,
@@ -54,14 +56,17 @@ export default {
   })),
 
   rentReceived: toLandlord(({ payerName, amount, place }) => ({
+    tone: 'good',
     title: `${amount} received`,
     body: `${payerName} paid ${amount} for ${place}.`,
   })),
   rentFailed: toLandlord(({ payerName, amount, place }) => ({
+    tone: 'bad',
     title: 'A payment didn’t go through',
     body: `${amount} from ${payerName} for ${place} won’t arrive. We’ve told them.`,
   })),
   rentReturned: toLandlord(({ payerName, amount, place }) => ({
+    tone: 'bad',
     title: 'A payment was returned',
     body: `The bank took back ${amount} that ${payerName} paid for ${place}. We’ve told them.`,
   })),
@@ -71,6 +76,7 @@ export default {
   })),
 
   payoutsReady: aboutPayouts({
+    tone: 'good',
     title: 'Payouts are ready',
     body: 'Your tenants can now pay you in Doorsill.',
     urgent: false,

@@ -35,6 +35,6 @@ export function createBackend({
     },
     webhook: async (name, request) => WEBHOOKS[name](await openContext(), request),
     trigger: async (name, change) => TRIGGERS[name].run(await openContext(), change),
-    sweep: async (options) => runSweep(await openContext(), SWEEP_TASKS, options),
+    sweep: async (options) => runSweep(await openContext(), SWEEP_TASKS, { ...options, clock }),
   };
 }

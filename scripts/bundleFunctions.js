@@ -32,6 +32,8 @@ export async function bundleFunctions({ source, folder }) {
     platform: 'node',
     target: 'node20',
     external: INSTALLED_AT_DEPLOY,
+    // Fixed here because the Firebase CLI lists the functions before it loads their environment.
+    define: { 'process.env.DOORSILL_SWEEP_PARTS': JSON.stringify(process.env.DOORSILL_SWEEP_PARTS ?? '1') },
   });
   await bundler.rebuild();
   return bundler;

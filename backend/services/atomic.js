@@ -52,7 +52,7 @@ function startWork(context) {
       const { ref, condition } = claim(path);
       batch.delete(ref, ...condition);
     },
-    /** Makes the commit depend on a document that it has read and does not change. */
+    /** Makes the commit depend on a document that it has read. Others do not see this as a change. */
     hold: (path) => work.update(path, { id: seen.get(path).id }),
     /** Runs once the writes have landed. Its failure is logged and undoes nothing. */
     afterCommit: (followUp) => followUps.push(followUp),

@@ -8,6 +8,7 @@ import { WebSocketServer } from 'ws';
 import { fromRoot } from '../../scripts/paths.js';
 import { FUNCTIONS_URL, PORTS } from '../environment.js';
 import { listen } from '../launcher/listen.js';
+import { changeFees } from '../scenarios/payments.js';
 import { createWorld } from '../world.js';
 import { createLocalServices } from './index.js';
 
@@ -63,6 +64,7 @@ export async function hostServices({ folder, host }) {
     passTime: world.passTime,
     travelTo: world.travelTo,
     list: world.list,
+    changeFees: (schedule) => changeFees(world, schedule),
     reset() {
       state = {};
       openServices();

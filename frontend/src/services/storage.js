@@ -19,12 +19,10 @@ function createShelf() {
       prefix = null;
       items = new Map();
     },
-    /** Least recently written first. */
     entries: () => [...items],
     getItem: (name) => items.get(name) ?? null,
     async setItem(name, text) {
       if (!prefix) return;
-      items.delete(name);
       items.set(name, text);
       await AsyncStorage.setItem(prefix + name, text);
     },

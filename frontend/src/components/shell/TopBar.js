@@ -61,11 +61,18 @@ export function useGoBack() {
       : navigation.reset({ routes: [{ name: navigation.getState().routeNames[0] }] });
 }
 
-/** `action` holds the props of an `IconButton` at the right. */
+/** `action` holds the props of an `IconButton` at the right. A null `onBack` leaves out the back button. */
 export function BackBar({ title, subtitle, action, onBack }) {
   const goBack = useGoBack();
   const back = <IconButton label="Back" icon="chevron-back" onPress={onBack ?? goBack} />;
-  return <Bar left={back} title={title} subtitle={subtitle} right={action && <IconButton {...action} />} />;
+  return (
+    <Bar
+      left={onBack !== null && back}
+      title={title}
+      subtitle={subtitle}
+      right={action && <IconButton {...action} />}
+    />
+  );
 }
 
 const leaseOption = (lease) => ({

@@ -1,1 +1,10 @@
-export default { screens: {} };
+import { useMarkerUpkeep } from '../../../src/hooks/notices/useMarkerUpkeep';
+import { usePushes } from '../../../src/hooks/notices/usePushes';
+import { InboxScreen } from './InboxScreen';
+import { NoticeLinkScreen } from './NoticeLinkScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+export default {
+  screens: { Inbox: InboxScreen, Notice: NoticeLinkScreen, NotificationSettings: NotificationSettingsScreen },
+  background: [usePushes, useMarkerUpkeep],
+};

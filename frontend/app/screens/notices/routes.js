@@ -1,1 +1,5 @@
-export default {};
+export default {
+  Inbox: { path: 'inbox' },
+  NotificationSettings: { path: 'notifications' },
+  Notice: { path: 'notice/:noticeId', phases: ['signedOut', 'secondFactor', 'noProfile', 'signedIn'] },
+};

@@ -1,0 +1,44 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { TOPIC_LOOKS } from '../../config/topics';
+import { toast } from '../../context/toast';
+import { push } from '../../services/push';
+import { keepDeviceRegistered } from '../../stores/notices/device';
+import { noteOpened, openNotice } from '../../stores/notices/opened';
+import { useUid } from '../useSession';
+
+const isOnShow = ({ screen, params }, route) =>
+  route?.name === screen &&
+  Object.entries(params ?? {}).every(([name, value]) => route.params?.[name] === value);
+
+function present(message, route) {
+  const { title, body, data } = message;
+  if (AppState.currentState === 'background') {
+    // Some browsers let a page show no notification. The notice is in the inbox all the same.
+    push.schedule(message).catch(() => {});
+  } else if (isOnShow(data.link, route)) {
+    noteOpened(data.id);
+  } else {
+    toast(body, data.tone, { title, icon: TOPIC_LOOKS[data.topic]?.icon, onPress: () => openNotice(data) });
+  }
+}
+
+/** Keeps this device registered, shows each push that arrives, and follows each that is tapped. */
+export function usePushes() {
+  const uid = useUid();
+  const container = useContext(NavigationContainerRefContext);
+
+  useEffect(() => keepDeviceRegistered(), []);
+
+  useEffect(
+    () =>
+      push.onReceive((message, { tapped }) => {
+        // The tray can outlast a login, and the next person to sign in here may be someone else.
+        if (message.data.userId !== uid) return;
+        if (tapped) openNotice(message.data);
+        else present(message, container.getCurrentRoute());
+      }),
+    [uid, container],
+  );
+}

@@ -1,13 +1,49 @@
-import { daysBetween } from '../calendar/dates.js';
-import { invalidField } from '../refusal.js';
-import { runsUntil } from './rentSchedule.js';
+import { daysBetween, plusDays } from '../calendar/dates.js';
+import { formatDate } from '../calendar/format.js';
+import { invalidField, Refusal } from '../refusal.js';
+import { rentToIssue, runsUntil } from './rentSchedule.js';
 
 const MOST_DAYS_AHEAD = 731;
 
+const badEnd = (message) => invalidField('endDate', message);
+
 /** Refuses the dates that a new lease cannot have `today`. */
 export function checkNewTerm(lease, today) {
-  if (!runsUntil(lease, today))
-    throw invalidField('endDate', 'That date has passed. Choose a later one, or none.');
+  if (!runsUntil(lease, today)) throw badEnd('That date has passed. Choose a later one, or none.');
   if (daysBetween(today, lease.startDate) > MOST_DAYS_AHEAD)
     throw invalidField('startDate', 'Choose a start within the next two years.');
 }
+
+function checkNotCancelled(lease) {
+  if (lease.cancelledAt) throw new Refusal('cancelled', 'This lease was cancelled. Start a new one instead.');
+}
+
+export function checkEnding(lease, endDate) {
+  checkNotCancelled(lease);
+  if (endDate < lease.startDate)
+    throw badEnd(`Choose its first day, ${formatDate(lease.startDate, 'medium')}, or a later one.`);
+  if (!runsUntil(lease, plusDays(endDate, 1)))
+    throw badEnd(`It already ends ${formatDate(lease.endDate, 'medium')}. Choose an earlier day.`);
+}
+
+/** A null `endDate` goes month to month. */
+export function checkExtension(lease, endDate) {
+  checkNotCancelled(lease);
+  if (!lease.endDate) throw badEnd('This lease already runs with no end date.');
+  if (endDate && runsUntil(lease, endDate))
+    throw badEnd(`Choose a day after ${formatDate(lease.endDate, 'medium')}.`);
+}
+
+/** The invoices that an earlier end voided and that `lease`, with its present end, holds again. */
+export const invoicesToReinstate = (lease) =>
+  lease.voidedByEnd.filter(({ dueDate }) => runsUntil(lease, dueDate));
+
+/** What extending to `endDate` bills at once. */
+export function billedByExtension(lease, endDate, today) {
+  const extended = { ...lease, endDate };
+  return [...invoicesToReinstate(extended), ...(lease.billingStarted ? rentToIssue(extended, today) : [])];
+}
+
+/** Cancelling is for a lease that nobody has lived under. Any other is ended. */
+export const canCancel = (lease, today) =>
+  lease.status === 'active' && (!lease.billingStarted || today < lease.startDate);

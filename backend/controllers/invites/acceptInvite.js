@@ -2,8 +2,8 @@ import { invalidInvite, isUsable } from '@doorsill/domain/invites/validity.js';
 import { Refusal } from '@doorsill/domain/refusal.js';
 import { atomically } from '../../services/atomic.js';
 import { findInvite } from '../../services/invites/lookUpInvite.js';
+import { tellLandlord } from '../../services/leases/tell.js';
 import { postToLedger } from '../../services/ledger/postToLedger.js';
-import { recordNotice } from '../../services/notices/recordNotice.js';
 
 const including = (items, item) => [...new Set([...items, item])];
 
@@ -40,12 +40,7 @@ export async function acceptInvite(context, { code }) {
       journal.changeLease(withTenant(lease, user));
       journal.issueRent();
     });
-    recordNotice(work, context, {
-      userIds: [lease.landlordId],
-      kind: 'invite_accepted',
-      leaseId,
-      facts: { lease, tenantName: user.displayName },
-    });
+    tellLandlord(work, context, 'invite_accepted', { lease, tenantName: user.displayName });
   });
   return { leaseId };
 }

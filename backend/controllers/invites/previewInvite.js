@@ -1,5 +1,5 @@
-import { laterOf } from '@doorsill/domain/calendar/dates.js';
 import { dateAt } from '@doorsill/domain/calendar/format.js';
+import { comingRentChanges } from '@doorsill/domain/leases/rentChange.js';
 import { rentOn, rentToIssue } from '@doorsill/domain/leases/rentSchedule.js';
 import { unpaidCents } from '@doorsill/domain/ledger/invoices.js';
 import { lookUpInvite } from '../../services/invites/lookUpInvite.js';
@@ -11,7 +11,6 @@ export async function previewInvite(context, { code }) {
   const { invite, lease } = await lookUpInvite(context, code);
   const { propertyName, propertyType, addressText, unitLabel, timeZone, dueDay, startDate, endDate } = lease;
   const today = dateAt(context.now, timeZone);
-  const asOf = laterOf(today, startDate);
 
   return {
     landlordName: lease.names[lease.landlordId],
@@ -26,8 +25,8 @@ export async function previewInvite(context, { code }) {
     dueDay,
     startDate,
     endDate,
-    rentCents: rentOn(lease, asOf),
-    rentChanges: lease.rentChanges.filter(({ from }) => from > asOf),
+    rentCents: rentOn(lease, today),
+    rentChanges: comingRentChanges(lease, today),
     invoices: [
       ...lease.openInvoices.map((invoice) => line(invoice, unpaidCents(invoice))),
       ...rentToIssue(lease, today).map((invoice) => line(invoice, invoice.amountCents)),

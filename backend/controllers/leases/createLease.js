@@ -2,11 +2,10 @@ import { dateAt } from '@doorsill/domain/calendar/format.js';
 import { openingInvoices } from '@doorsill/domain/leases/openingInvoices.js';
 import { checkNewTerm } from '@doorsill/domain/leases/term.js';
 import { atomically } from '../../services/atomic.js';
-import { issueInvite } from '../../services/invites/issueInvite.js';
+import { issueInvite, outcomeOfInvite } from '../../services/invites/issueInvite.js';
 import { leaseOfLandlord } from '../../services/leaseAccess.js';
 import { endMomentOf, readPlace, recordOccupancy } from '../../services/leases/occupancy.js';
 import { postToLedger } from '../../services/ledger/postToLedger.js';
-import { readRecord } from '../../services/records.js';
 import { shardOf } from '../../services/sweep.js';
 import { openThread } from '../../services/threads.js';
 
@@ -54,13 +53,10 @@ export async function createLease(context, { id, unitId, contact, billEarlierDay
     recordOccupancy(work, place, { after: lease });
     openThread(work, context, lease);
     postToLedger(work, context, lease, (journal) => {
-      const invoices = openingInvoices(lease, { today, billEarlierDays });
-      journal.changeLease({ firstDueDate: invoices.find(({ kind }) => kind === 'rent').dueDate });
-      for (const invoice of invoices) journal.charge(invoice);
+      for (const invoice of openingInvoices(lease, { today, billEarlierDays })) journal.charge(invoice);
     });
     await issueInvite(work, context, lease, { id: inviteId, contact });
   });
 
-  const { code, delivery } = await readRecord(context, `invites/${inviteId}`);
-  return { leaseId: id, inviteCode: code, delivery };
+  return { leaseId: id, ...(await outcomeOfInvite(context, inviteId)) };
 }

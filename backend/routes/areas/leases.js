@@ -1,8 +1,27 @@
-import { createLeaseInput } from '@doorsill/domain/schemas/leases.js';
+import {
+  changeRentInput,
+  createLeaseInput,
+  endLeaseInput,
+  extendLeaseInput,
+  leaseInput,
+  voidInvoiceInput,
+} from '@doorsill/domain/schemas/leases.js';
+import { cancelLease } from '../../controllers/leases/cancelLease.js';
+import { changeRent } from '../../controllers/leases/changeRent.js';
+import { closeLease } from '../../controllers/leases/closeLease.js';
 import { createLease } from '../../controllers/leases/createLease.js';
+import { endLease } from '../../controllers/leases/endLease.js';
+import { extendLease } from '../../controllers/leases/extendLease.js';
+import { voidInvoice } from '../../controllers/leases/voidInvoice.js';
 
 export default {
   actions: {
     create: { access: 'landlord', input: createLeaseInput, run: createLease },
+    changeRent: { access: 'landlord', input: changeRentInput, run: changeRent },
+    extend: { access: 'landlord', input: extendLeaseInput, run: extendLease },
+    end: { access: 'landlord', input: endLeaseInput, run: endLease },
+    cancel: { access: 'landlord', input: leaseInput, run: cancelLease },
+    voidInvoice: { access: 'landlord', input: voidInvoiceInput, run: voidInvoice },
   },
+  sweep: { leaseEnds: { collection: 'leases', dueField: 'endsAt', run: closeLease } },
 };

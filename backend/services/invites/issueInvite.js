@@ -2,32 +2,15 @@ import { randomInt } from 'node:crypto';
 import { DAY } from '@doorsill/domain/durations.js';
 import { CODE_ALPHABET, CODE_LENGTH } from '@doorsill/domain/invites/code.js';
 import { INVITE_DAYS } from '@doorsill/domain/invites/validity.js';
-import { inviteText } from '@doorsill/domain/invites/wording.js';
 import { LIMITS } from '@doorsill/domain/limits.js';
 import { spendAllowance } from '../rateLimit.js';
+import { readRecord } from '../records.js';
 import { shardOf } from '../sweep.js';
-import { inviteEmail } from './inviteEmail.js';
+import { deliverInvite } from './deliverInvite.js';
+import { showInviteOnLease } from './inviteState.js';
 
 const newCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
-
-async function deliver({ db, mail, sms }, invite, lease) {
-  const envelope = { id: invite.id, to: invite.address };
-  let delivery = 'failed';
-  try {
-    if (invite.channel === 'email') await mail.send({ ...envelope, ...inviteEmail(invite, lease) });
-    else await sms.send({ ...envelope, text: inviteText(invite, lease) });
-    delivery = 'sent';
-  } finally {
-    await db.doc(`invites/${invite.id}`).update({ delivery });
-  }
-}
-
-/** A lease shows its invite's state until it has a tenant, who must not read a code off it. */
-export function showInviteOnLease(work, lease, { status, code }) {
-  if (lease.tenantIds.length > 0) return;
-  work.update(`leases/${lease.id}`, { inviteStatus: status, inviteCode: status === 'pending' ? code : null });
-}
 
 /** Adds an invite to `work` and sends it once that has landed. Its `delivery` says how the sending went. */
 export async function issueInvite(work, context, lease, { id, contact }) {
@@ -57,5 +40,11 @@ export async function issueInvite(work, context, lease, { id, contact }) {
     shard: shardOf(landlordId),
   });
   showInviteOnLease(work, lease, invite);
-  work.afterCommit(() => deliver(context, invite, lease));
+  work.afterCommit(() => deliverInvite(context, invite, lease));
+}
+
+/** What the landlord is told once the work that issued an invite is done. */
+export async function outcomeOfInvite(context, id) {
+  const { code, delivery } = await readRecord(context, `invites/${id}`);
+  return { inviteCode: code, delivery };
 }

@@ -1,0 +1,22 @@
+import { Refusal } from '@doorsill/domain/refusal.js';
+import { atomically } from '../../services/atomic.js';
+import {
+  inviteOfLandlord,
+  leaseOfUnansweredInvite,
+  markRevoked,
+} from '../../services/invites/inviteState.js';
+import { issueInvite, outcomeOfInvite } from '../../services/invites/issueInvite.js';
+
+/** Sends a new code, to the same address or a corrected one, and revokes the old. */
+export async function resendInvite(context, { id, replacesId, contact }) {
+  await atomically(context, async (work) => {
+    const [sent, invite] = await work.getAll([`invites/${id}`, `invites/${replacesId}`]);
+    if (sent) return inviteOfLandlord(sent, context.uid);
+
+    const lease = await leaseOfUnansweredInvite(work, context, invite);
+    if (lease.status === 'ended') throw new Refusal('ended', 'This lease has ended, so nobody can join it.');
+    markRevoked(work, lease, invite, id);
+    await issueInvite(work, context, lease, { id, contact });
+  });
+  return outcomeOfInvite(context, id);
+}

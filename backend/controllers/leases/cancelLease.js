@@ -1,0 +1,19 @@
+import { canCancel } from '@doorsill/domain/leases/term.js';
+import { Refusal } from '@doorsill/domain/refusal.js';
+import { changeOwnLease } from '../../services/leases/changeOwnLease.js';
+import { changeTerm, invoicesDueAfter } from '../../services/leases/changeTerm.js';
+import { tellTenants } from '../../services/leases/tell.js';
+
+/** Undoes a lease that was saved by mistake or fell through: nothing is owed, and its unit is free again. */
+export const cancelLease = (context, { leaseId }) =>
+  changeOwnLease(context, leaseId, async (work, lease, today) => {
+    if (lease.cancelledAt) return;
+    if (!canCancel(lease, today)) throw new Refusal('under_way', 'This lease has begun. End it instead.');
+
+    const invoices = await invoicesDueAfter(work, context, lease);
+    const fields = { cancelledAt: context.now, endDate: lease.startDate };
+    const cancelled = await changeTerm(work, context, lease, fields, (journal) => {
+      for (const invoice of invoices) journal.voidInvoice(invoice, { note: 'The lease was cancelled' });
+    });
+    tellTenants(work, context, 'lease_cancelled', { lease: cancelled });
+  });

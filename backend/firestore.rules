@@ -41,7 +41,7 @@ service cloud.firestore {
       allow update: if isUser(uid)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName'])
         && isText(request.resource.data.displayName, 80)
-        && request.resource.data.displayName.trim().size() > 0;
+        && request.resource.data.displayName.trim().matches('[^[:cntrl:]]+');
     }
 
     match /preferences/{uid} {
@@ -69,8 +69,8 @@ service cloud.firestore {
         && hasExactly(['readUpTo', 'readIds'])
         && request.resource.data.readUpTo is int
         && request.resource.data.readIds is list
-        && request.resource.data.readIds.size() <= 200
-        && request.resource.data.readIds.join(',').matches('([0-9a-f-]{36},?)*');
+        && isText(request.resource.data.readIds.join(''), 200 * 36)
+        && request.resource.data.readIds.join(',').matches('([0-9a-f-]{36}(,|$))*');
     }
 
     match /entitlements/{uid} {

@@ -28,7 +28,7 @@ export function addDocument(context, { leaseId, fileKey, kind, title }) {
     if (existing) throw new Refusal('invalid', 'That file can’t be attached. Choose it again.');
 
     const upload = { fileKey, sizeBytes, uploaderId: uid, inForce: isLease };
-    const document = fileDocument(work, context, { id: documentId, kind, title, lease, ...upload });
+    const document = fileDocument(work, context, { id: documentId, kind, title, lease, upload });
     if (isLease) putInForce(work, lease, fileKey);
     const event = isLease && lease.leasePdfKey ? 'leasePdfReplaced' : 'documentAdded';
     tellOtherMembers(work, context, event, { lease, document });

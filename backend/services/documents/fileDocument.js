@@ -6,35 +6,35 @@ import { placeOf } from '@doorsill/domain/words.js';
 export const titled = (title, keywords) => ({ title, searchTerms: searchTermsOf([title, keywords]) });
 
 /**
- * Lists a document. The app draws one that has a `source`; an uploaded one has a `fileKey` instead.
- * It belongs to the members of `lease`, or to `ownerId` alone. A landlord's own paper has no lease, and
- * names its `property` unless it covers them all.
+ * A document's record. The app draws one that has a `source`; an `upload` has a file instead. It belongs to the
+ * members of `lease`, or to `ownerId` alone. A landlord's own paper has no lease, and names its `property`
+ * unless it covers them all. `about` holds more words to find it by.
  */
-export function fileDocument(
-  work,
-  context,
-  { id, kind, title, source = null, lease, property, ownerId, about = '', ...upload },
+export function documentRecord(
+  { now },
+  { kind, title, source = null, upload, lease, property, ownerId, about },
 ) {
-  const keywords = [kind === 'other' ? '' : kind, lease ? placeOf(lease) : property?.name, about].join(' ');
+  const place = lease ? placeOf(lease) : (property?.name ?? null);
+  const keywords = [kind === 'other' ? null : kind, place, about].filter(Boolean).join(' ');
   const leaseLandlordId = ownerId ? null : lease.landlordId;
-  return work.create(`documents/${id}`, {
+  return {
     ...titled(title, keywords),
+    ...(upload ?? { fileKey: null, sizeBytes: null, uploaderId: null, inForce: false }),
     kind,
     group: source?.type === 'authorization' ? 'lease' : kind,
-    keywords,
     source,
-    fileKey: null,
-    sizeBytes: null,
-    uploaderId: null,
-    inForce: false,
-    ...upload,
+    place,
+    keywords,
     scopeId: ownerId ?? lease.id,
     landlordId: lease ? leaseLandlordId : ownerId,
     leaseId: lease?.id ?? null,
     propertyId: lease?.propertyId ?? property?.id ?? null,
-    createdAt: context.now,
-  });
+    createdAt: now,
+  };
 }
+
+export const fileDocument = (work, context, { id, ...document }) =>
+  work.create(`documents/${id}`, documentRecord(context, document));
 
 export function fileInvoice(work, context, lease, invoice) {
   fileDocument(work, context, {

@@ -1,3 +1,4 @@
+import { othersOn, roleOf } from '@doorsill/domain/messages/people.js';
 import { notFound } from '@doorsill/domain/refusal.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { leaseOfMember } from '../leaseAccess.js';
@@ -17,8 +18,8 @@ export function tellOtherMembers(work, context, kind, { lease, document }) {
     uploaderName: lease.names[context.uid],
     place: placeOf(lease),
   };
-  for (const userId of lease.memberIds.filter((id) => id !== context.uid)) {
-    const role = userId === lease.landlordId ? 'landlord' : 'tenant';
+  for (const userId of othersOn(lease, context.uid)) {
+    const role = roleOf(lease, userId);
     recordNotice(work, context, { userIds: [userId], kind, leaseId: lease.id, facts: { ...facts, role } });
   }
 }

@@ -1,0 +1,64 @@
+import { formatMoment } from '../calendar/format.js';
+import { nameOf } from '../messages/people.js';
+import { sumOf } from '../money/arithmetic.js';
+import { formatMoney } from '../money/format.js';
+import { totalCents } from '../payments/amounts.js';
+import { amounts, facts, figure, footnote, momentIn, paper, parties } from './kit.js';
+import { landlordParty, rentalParty } from './leaseParties.js';
+
+const NOT_YET = 'This is not proof of payment yet.';
+
+// A receipt is passed on to others, so it never says why a payment failed.
+const STANDINGS = {
+  pending: { label: 'Pending', tone: 'waiting', note: NOT_YET },
+  processing: { label: 'Processing', tone: 'underWay', note: NOT_YET },
+  succeeded: { label: 'Paid', tone: 'good' },
+  partlyRefunded: { label: 'Partly refunded', tone: 'soft' },
+  refunded: { label: 'Refunded', tone: 'soft' },
+  failed: { label: 'Failed', tone: 'bad', note: 'No money or fee was taken.' },
+  returned: { label: 'Returned', tone: 'bad', note: 'The bank took this payment back.' },
+};
+
+function standingOf({ status, settledAt, refundedCents }) {
+  if (status === 'failed' && settledAt) return STANDINGS.returned;
+  return status === 'succeeded' && refundedCents > 0 ? STANDINGS.partlyRefunded : STANDINGS[status];
+}
+
+function chargesOf({ allocations, amountCents, feeCents }) {
+  const aheadCents = amountCents - sumOf(allocations, ({ cents }) => cents);
+  return [
+    ...allocations.map(({ label, cents }) => [label, cents]),
+    ...(aheadCents > 0 ? [['Credit toward future rent', aheadCents]] : []),
+    ['Processing fee', feeCents],
+  ];
+}
+
+/** `lease` adds the names and the address. A tenant who has left it still gets their receipts. */
+export function receiptPaper({ payment, lease, today }) {
+  const { confirmationNumber, createdAt, settledAt, refundedCents, timeZone } = payment;
+  const { note, ...status } = standingOf(payment);
+  const hasCleared = settledAt && payment.status !== 'failed';
+  const people = lease
+    ? [{ label: 'From', lines: [nameOf(lease, payment.tenantId)] }, landlordParty('To', lease)]
+    : [];
+
+  return paper({
+    title: 'Payment receipt',
+    reference: confirmationNumber,
+    fileName: `Receipt ${confirmationNumber}`,
+    today,
+    blocks: [
+      figure({ label: 'Total', cents: totalCents(payment), status, note }),
+      parties([...people, rentalParty({ ...lease, ...payment })]),
+      facts([
+        ['Confirmation number', confirmationNumber],
+        ['Sent', momentIn(createdAt, timeZone)],
+        ['Cleared', hasCleared && formatMoment(settledAt, 'full', timeZone)],
+        ['Method', payment.autopay ? `${payment.methodLabel}, by autopay` : payment.methodLabel],
+        ['Refunded', refundedCents > 0 && formatMoney(refundedCents)],
+      ]),
+      amounts(chargesOf(payment), 'Total'),
+      footnote('The fee covers payment processing. None of it comes out of the rent.'),
+    ],
+  });
+}

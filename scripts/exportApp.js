@@ -1,11 +1,15 @@
-import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
+import { cp, readdir, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { fromRoot } from './paths.js';
 import { EXPO_ENV, runTool } from './tools.js';
 
 const PDFJS_FILES = {
   'pdf.mjs': 'legacy/build/pdf.min.mjs',
   'pdf.worker.mjs': 'legacy/build/pdf.worker.min.mjs',
+  'pdf_viewer.mjs': 'legacy/web/pdf_viewer.mjs',
+  'pdf_viewer.css': 'legacy/web/pdf_viewer.css',
+  images: 'legacy/web/images',
+  iccs: 'iccs',
   cmaps: 'cmaps',
   standard_fonts: 'standard_fonts',
   wasm: 'wasm',
@@ -25,7 +29,7 @@ async function addServiceWorker(folder) {
   await generateSW({
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,mjs,ttf,pfb,wasm,png,ico}'],
+    globPatterns: ['**/*.{html,js,mjs,css,ttf,pfb,wasm,icc,png,ico}'],
     // The default leaves out node_modules, which is part of the icon font's exported path.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
@@ -36,14 +40,25 @@ async function addServiceWorker(folder) {
   });
 }
 
+/** Source maps are for reading crash reports, and are not shipped. */
+async function setSourceMapsAside(folder, platform) {
+  const maps = (await readdir(folder, { recursive: true })).filter((path) => path.endsWith('.map'));
+  for (const path of maps) {
+    await cp(join(folder, path), join(folder, '..', 'source-maps', platform, basename(path)));
+    await rm(join(folder, path));
+  }
+}
+
 export async function exportApp({ platform, folder, env, ...options }) {
-  await copyPdfViewer();
-  // Expo copies the public folder into every export, but only the browser uses it.
-  const publicFolder = platform === 'web' ? 'public' : 'none';
-  await runTool('expo', ['export', '--platform', platform, '--output-dir', folder], {
+  const isWeb = platform === 'web';
+  if (isWeb) await copyPdfViewer();
+  // With a source map to hold it, Hermes leaves debug information out of the bytecode.
+  const sourceMaps = isWeb ? [] : ['--source-maps'];
+  await runTool('expo', ['export', '--platform', platform, '--output-dir', folder, ...sourceMaps], {
     cwd: fromRoot('frontend'),
-    env: { ...EXPO_ENV, EXPO_PUBLIC_FOLDER: publicFolder, ...env },
+    // Expo copies the public folder into every export, but only the browser uses it.
+    env: { ...EXPO_ENV, EXPO_PUBLIC_FOLDER: isWeb ? 'public' : 'none', ...env },
     ...options,
   });
-  if (platform === 'web') await addServiceWorker(folder);
+  await (isWeb ? addServiceWorker(folder) : setSourceMapsAside(folder, platform));
 }

@@ -3,7 +3,7 @@ import { MIME_TYPES } from '@doorsill/domain/documents/files.js';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { safeFileName } from '../utils/fileName';
-import { scratchFolder } from './savedFiles';
+import { scratchFolder } from './scratchFolder';
 
 const APPLE_TYPES = { pdf: 'com.adobe.pdf', csv: 'public.comma-separated-values-text' };
 

@@ -1,6 +1,6 @@
 import { MIME_TYPES } from '@doorsill/domain/documents/files.js';
 import { safeFileName } from '../utils/fileName';
-import { scratchUri } from './savedFiles.web';
+import { scratchUri } from './scratchUris';
 
 export const textFile = ({ name, type, text }) => ({
   uri: scratchUri(new Blob([text], { type: MIME_TYPES[type] })),

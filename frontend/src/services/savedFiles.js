@@ -1,18 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { downloadFailure } from '../utils/fileErrors';
-import { newId } from '../utils/newId';
+import { scratchFolder, scratchRoot } from './scratchFolder';
 
 const keptFolder = () => new Directory(Paths.document, 'accounts');
-const scratchRoot = () => new Directory(Paths.cache, 'accounts');
 
 const fileFor = (key) => new File(keptFolder(), key.replaceAll('/', '_'));
-
-/** A new folder for passing files. The system clears it when space is short, and so does a sign-out. */
-export function scratchFolder() {
-  const folder = new Directory(scratchRoot(), newId());
-  folder.create({ intermediates: true });
-  return folder;
-}
 
 /** The address of the device's copy of `key`, or null. */
 export async function savedFileUri(key) {

@@ -1,19 +1,10 @@
 import { clear, createStore, del, get, set } from 'idb-keyval';
 import { downloadFailure } from '../utils/fileErrors';
-
-const SCRATCH_FILES_KEPT = 8;
+import { revokeScratchUris } from './scratchUris';
 
 const files = createStore('doorsill', 'files');
 const addresses = new Map();
-const scratch = [];
 let untilErased = new AbortController();
-
-/** An address for a passing file. It lives in memory, so only the latest few are kept. */
-export function scratchUri(blob) {
-  scratch.unshift(URL.createObjectURL(blob));
-  scratch.splice(SCRATCH_FILES_KEPT).forEach(URL.revokeObjectURL);
-  return scratch[0];
-}
 
 export async function savedFileUri(key) {
   const blob = await get(key, files);
@@ -49,6 +40,6 @@ export function eraseSavedFiles() {
   untilErased.abort();
   untilErased = new AbortController();
   [...addresses.keys()].forEach(dropAddress);
-  scratch.splice(0).forEach(URL.revokeObjectURL);
+  revokeScratchUris();
   return clear(files);
 }

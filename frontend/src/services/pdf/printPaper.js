@@ -4,7 +4,7 @@ import { toHtml } from '@doorsill/domain/papers/printing/toHtml.js';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
-import { scratchFolder } from '../savedFiles';
+import { scratchFolder } from '../scratchFolder';
 
 const { width, height, margin } = PAGE;
 

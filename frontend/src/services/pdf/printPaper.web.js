@@ -1,6 +1,6 @@
 import { toPdfmake } from '@doorsill/domain/papers/printing/toPdfmake.js';
 import { noReply } from '../../utils/errors';
-import { scratchUri } from '../savedFiles.web';
+import { scratchUri } from '../scratchUris';
 import { drawLine } from './drawLine.web';
 
 export async function printPaper(paper) {

@@ -1,6 +1,6 @@
 import { HEAD_BYTES } from '@doorsill/domain/documents/files.js';
 import { File } from 'expo-file-system';
-import { scratchFolder } from '../savedFiles';
+import { scratchFolder } from '../scratchFolder';
 
 /** Moves the picker's copy to where a sign-out erases it, and reads its size and its first bytes. */
 export async function takePicked(asset) {

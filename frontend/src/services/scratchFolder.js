@@ -1,0 +1,11 @@
+import { Directory, Paths } from 'expo-file-system';
+import { newId } from '../utils/newId';
+
+export const scratchRoot = () => new Directory(Paths.cache, 'accounts');
+
+/** A new folder for a phone's passing files. The system clears it when space is short, and so does a sign-out. */
+export function scratchFolder() {
+  const folder = new Directory(scratchRoot(), newId());
+  folder.create({ intermediates: true });
+  return folder;
+}

@@ -4,14 +4,19 @@ import { bundleFunctions } from './bundleFunctions.js';
 import { exportApp } from './exportApp.js';
 import { fromRoot } from './paths.js';
 
+/** `adapters` is the path of a module whose default export holds them. */
+export async function buildFunctions({ adapters, folder }) {
+  const given = adapters ? `require(${JSON.stringify(resolve(adapters))}).default` : '{}';
+  const source = `module.exports = require('@doorsill/backend').createFunctions(${given});`;
+  await (await bundleFunctions({ source, folder })).dispose();
+}
+
 export default async function build() {
   await rm(fromRoot('dist'), { recursive: true, force: true });
-
-  const setting = process.env.DOORSILL_SERVER_ADAPTERS;
-  const adapters = setting ? `require(${JSON.stringify(resolve(setting))}).default` : '{}';
-  const source = `module.exports = require('@doorsill/backend').createFunctions(${adapters});`;
-  await (await bundleFunctions({ source, folder: fromRoot('dist/functions') })).dispose();
-
+  await buildFunctions({
+    adapters: process.env.DOORSILL_SERVER_ADAPTERS,
+    folder: fromRoot('dist/functions'),
+  });
   for (const platform of ['android', 'ios', 'web'])
     await exportApp({ platform, folder: fromRoot('dist', platform) });
 }

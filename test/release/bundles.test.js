@@ -1,0 +1,96 @@
+import { cpSync, mkdirSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { chromium } from '@playwright/test';
+import { execa } from 'execa';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { PORTS } from '../../dev/environment.js';
+import { provideBrowser } from '../../dev/launcher/browser.js';
+import { serveWebApp } from '../../dev/launcher/webApp.js';
+import build, { buildFunctions } from '../../scripts/build.js';
+import { fromRoot } from '../../scripts/paths.js';
+import { scratchFolder } from './scratchFolder.js';
+
+const ONLY_IN_DEV = ['demo-doorsill', '@doorsill.test', '/rpc/', '4242424242424242', 'stoppedAt'];
+
+const contentsOf = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && !/node_modules|vendor/.test(entry.parentPath.slice(folder.length)))
+    .map((entry) => readFileSync(join(entry.parentPath, entry.name), 'latin1'))
+    .join('\n');
+
+function devTracesIn(folder) {
+  const contents = contentsOf(fromRoot(folder));
+  return ONLY_IN_DEV.filter((text) => contents.includes(text));
+}
+
+/** Loads a functions bundle away from the checkout, with only the packages that its manifest names. */
+function loadElsewhere(bundle) {
+  const folder = scratchFolder();
+  cpSync(bundle, folder, { recursive: true });
+  mkdirSync(join(folder, 'node_modules'));
+  for (const name of Object.keys(JSON.parse(readFileSync(join(folder, 'package.json'))).dependencies)) {
+    symlinkSync(fromRoot('node_modules', name), join(folder, 'node_modules', name), 'junction');
+  }
+  return execa('node', ['-p', "Object.keys(require('.')).join()"], { cwd: folder, reject: false });
+}
+
+beforeAll(build);
+
+test.each(['android', 'ios', 'web', 'functions'])('the %s bundle holds nothing from dev/', (name) => {
+  expect(devTracesIn('dev')).toEqual(ONLY_IN_DEV);
+  expect(contentsOf(fromRoot('dist', name))).toContain('This invite is no longer valid.');
+  expect(devTracesIn(`dist/${name}`)).toEqual([]);
+});
+
+test('no module of a phone bundle comes from dev/ or is meant for the browser', () => {
+  const maps = readdirSync(fromRoot('dist/source-maps'), { recursive: true }).filter((name) =>
+    name.endsWith('.map'),
+  );
+  const sources = maps.flatMap(
+    (name) => JSON.parse(readFileSync(fromRoot('dist/source-maps', name))).sources,
+  );
+
+  expect(sources.filter((source) => source.endsWith('frontend/app/App.js'))).toHaveLength(2);
+  expect(sources.filter((source) => /^\/dev\/|^\/frontend\/.*\.web\.js$|pdfmake|pdfjs/.test(source))).toEqual(
+    [],
+  );
+});
+
+test('the functions name the missing setting when they have no adapters', async () => {
+  const { failed, stderr } = await loadElsewhere(fromRoot('dist/functions'));
+  expect(failed).toBe(true);
+  expect(stderr).toContain(
+    'DOORSILL_SERVER_ADAPTERS must name a module that provides: processor, store, push, mail, sms, media.',
+  );
+});
+
+test('with adapters, the functions load outside the checkout', async () => {
+  const folder = scratchFolder();
+  const adapters = join(folder, 'adapters.js');
+  const local = JSON.stringify(fromRoot('dev/services/index.js'));
+  writeFileSync(
+    adapters,
+    `import { createLocalServices } from ${local}; export default createLocalServices({ folder: '.' });`,
+  );
+  await buildFunctions({ adapters, folder: join(folder, 'functions') });
+
+  const { stdout, stderr } = await loadElsewhere(join(folder, 'functions'));
+  expect(stdout.split(','), stderr).toEqual(
+    expect.arrayContaining(['account', 'money', 'rentals', 'processorWebhook', 'sweep']),
+  );
+});
+
+test('the app names the missing setting when it has no adapters', async () => {
+  await provideBrowser();
+  const port = PORTS.app + 1;
+  onTestFinished(await serveWebApp('127.0.0.1', { folder: fromRoot('dist/web'), port }));
+  const browser = await chromium.launch({ executablePath: process.env.DOORSILL_BROWSER });
+  onTestFinished(() => browser.close());
+  const page = await browser.newPage();
+
+  await page.goto(`http://127.0.0.1:${port}`);
+
+  expect(await page.getByText('DOORSILL_APP_ADAPTERS').innerText()).toContain(
+    'firebase, paymentGateway, billing, push, mediaStore',
+  );
+});

@@ -1,13 +1,9 @@
 import { CALLABLES } from '@doorsill/domain/actions.js';
-import { MINUTE } from '@doorsill/domain/durations.js';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { toHttpsError } from '../middleware/errors.js';
 import { TRIGGERS, WEBHOOKS } from './index.js';
-
-const SWEEP_OPTIONS = { schedule: '0 * * * *', timeZone: 'UTC', timeoutSeconds: 1800, memory: '512MiB' };
-const SWEEP_BUDGET = 28 * MINUTE;
+import { sweepFunctions } from './sweepFunctions.js';
 
 const callable = (backend) =>
   onCall(async ({ data, auth, rawRequest }) => {
@@ -46,6 +42,6 @@ export function toCloudFunctions(backend) {
     ...each(CALLABLES, callable),
     ...each(WEBHOOKS, webhook),
     ...each(TRIGGERS, trigger),
-    ['sweep', onSchedule(SWEEP_OPTIONS, () => backend.sweep({ budgetMs: SWEEP_BUDGET }))],
+    ...sweepFunctions(backend),
   ]);
 }

@@ -1,11 +1,12 @@
 import { daysBetween, laterOf, plusDays } from '../calendar/dates.js';
 import { rentInvoiceId, upcomingRent } from '../leases/rentSchedule.js';
-import { isRemainder, isRent, needsPayment, uncoveredCents } from '../ledger/invoices.js';
+import { needsPayment } from '../ledger/invoices.js';
 import { Journal } from '../ledger/journal.js';
-import { sumOf } from '../money/arithmetic.js';
+import { dueCents } from '../payments/amounts.js';
 import { isMissed, periodPaidOn, runDateAfter } from './days.js';
 
 const CHARGES_SHOWN = 3;
+const PERIODS_IN_REACH = 4;
 const DAYS_LOOKED_AHEAD = 3650;
 
 export const autopayId = (leaseId, tenantId) => `${leaseId}_${tenantId}`;
@@ -14,21 +15,19 @@ export const autopayId = (leaseId, tenantId) => `${leaseId}_${tenantId}`;
 export const autopayPaymentId = (invoiceId, tenantId) => `auto_${invoiceId}_${tenantId}`;
 
 /** What a run on `runDate` asks for: all that its invoice lacks, with any remainders of rent. Null for nothing. */
-export function chargeOn(lease, { triedPeriods, skippedPeriod }, runDate) {
+function chargeOn(lease, { triedPeriods, skippedPeriod }, runDate) {
   const periodMonth = periodPaidOn(lease, runDate);
   const invoice = lease.openInvoices.find(({ id }) => id === rentInvoiceId(lease.id, periodMonth));
   if (!invoice || !needsPayment(invoice) || triedPeriods.includes(periodMonth)) return null;
 
-  const remainders = lease.openInvoices.filter(
-    (other) => isRent(other) && isRemainder(uncoveredCents(other)),
-  );
   return {
     runDate,
     periodMonth,
     invoiceId: invoice.id,
     label: invoice.label,
+    dueDate: invoice.dueDate,
     daysLate: Math.max(daysBetween(invoice.dueDate, runDate), 0),
-    amountCents: sumOf([invoice, ...remainders], uncoveredCents),
+    amountCents: dueCents(lease, invoice.id),
     skipped: periodMonth === skippedPeriod,
   };
 }
@@ -67,3 +66,26 @@ export const chargeFor = (charges, invoiceId) =>
 /** The open invoices that none of `charges` will pay. */
 export const leftToPayByHand = (lease, charges) =>
   lease.openInvoices.filter((invoice) => needsPayment(invoice) && !chargeFor(charges, invoice.id));
+
+/** What has come due by `today`: a `charge` to make, `missed` ones that the tenant must now pay, and the next run. */
+export function dueRuns(lease, autopay, today) {
+  const charges = [];
+  let { nextRunDate } = autopay;
+  for (; nextRunDate <= today; nextRunDate = runDateAfter(nextRunDate)) {
+    const charge = chargeOn(lease, autopay, nextRunDate);
+    if (charge && !charge.skipped) charges.push(charge);
+  }
+  const hasAnotherRun = ({ invoiceId }) => chargeFor(nextCharges(lease, autopay, today), invoiceId);
+  return {
+    charge: charges.find(({ runDate }) => !isMissed(runDate, today)) ?? null,
+    missed: charges.filter((charge) => isMissed(charge.runDate, today) && !hasAnotherRun(charge)),
+    nextRunDate,
+  };
+}
+
+/** The months that were tried, as far back as a change of day could point again. */
+export const triedWith = ({ triedPeriods }, { periodMonth }) =>
+  [...triedPeriods, periodMonth].slice(-PERIODS_IN_REACH);
+
+/** One charge can be skipped at a time: the one that is, or else the next. */
+export const skippable = (charges) => charges.find(({ skipped }) => skipped) ?? charges[0] ?? null;

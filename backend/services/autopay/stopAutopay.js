@@ -1,23 +1,12 @@
-import { placeOf } from '@doorsill/domain/words.js';
-import { recordNotice } from '../notices/recordNotice.js';
+import { changeAutopay, tellPayer } from './autopays.js';
+
+const OFF = { enabled: false, nextRunDate: null, nextRunAt: null, skippedPeriod: null };
 
 /** Turns off an autopay that `work` has read, and tells its tenant why. `unpaid` names rent left for them to pay. */
 export function switchOff(work, context, { autopay, lease, reason, unpaid = null }) {
-  work.update(`autopays/${autopay.id}`, {
-    enabled: false,
-    stopReason: reason,
-    nextRunDate: null,
-    nextRunAt: null,
-    skippedPeriod: null,
-    updatedAt: context.now,
-  });
+  changeAutopay(work, context, autopay, { ...OFF, stopReason: reason });
   if (reason === 'account_deleted') return;
-  recordNotice(work, context, {
-    userIds: [autopay.tenantId],
-    kind: 'autopay_off',
-    leaseId: lease.id,
-    facts: { leaseId: lease.id, place: placeOf(lease), methodLabel: autopay.methodLabel, reason, unpaid },
-  });
+  tellPayer(work, context, { autopay, lease, kind: 'autopayOff', facts: { reason, unpaid } });
 }
 
 /**

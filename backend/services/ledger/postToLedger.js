@@ -4,8 +4,9 @@ import { momentAt } from '@doorsill/domain/calendar/moments.js';
 import { issueDateOf, upcomingRent } from '@doorsill/domain/leases/rentSchedule.js';
 import { oldestUncovered } from '@doorsill/domain/ledger/invoices.js';
 import { Journal } from '@doorsill/domain/ledger/journal.js';
+import { FieldValue } from 'firebase-admin/firestore';
 import { fileInvoice } from '../documents/fileDocument.js';
-import { scheduleReminders } from '../reminders/scheduleReminders.js';
+import { resumeReminders, scheduleReminders } from '../reminders/scheduleReminders.js';
 import { hasCome } from '../sweep.js';
 
 const paidState = ({ paidCents, paidBy, status }) => ({
@@ -35,7 +36,7 @@ export function postToLedger(work, context, lease, record) {
   record(journal);
   const { entries, issued, changed, leaseChanges } = journal.close();
 
-  const fields = { ...leaseChanges, ...nextMoments({ ...lease, ...leaseChanges }), postedAt: context.now };
+  const fields = { ...leaseChanges, ...nextMoments({ ...lease, ...leaseChanges }) };
   const posted = { ...lease, ...fields };
   const origin = {
     leaseId: lease.id,
@@ -44,7 +45,8 @@ export function postToLedger(work, context, lease, record) {
     createdAt: context.now,
   };
 
-  work.update(`leases/${lease.id}`, fields);
+  // The landlord's home follows `postedAt`, so it has to be in the order of the commits.
+  work.update(`leases/${lease.id}`, { ...fields, postedAt: FieldValue.serverTimestamp() });
   for (const entry of entries) work.create(`ledger/${lease.id}_${entry.sequence}`, { ...entry, ...origin });
   for (const invoice of changed) work.update(`invoices/${invoice.id}`, paidState(invoice));
   for (const invoice of issued) {
@@ -52,6 +54,7 @@ export function postToLedger(work, context, lease, record) {
     fileInvoice(work, context, posted, stored);
     scheduleReminders(work, context, posted, stored);
   }
+  resumeReminders(work, { before: lease, after: posted, issued });
   return posted;
 }
 

@@ -1,0 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+/** Turns autopay on, by default for the due day, agreeing to the server's quote. Returns that quote. */
+export async function givenAutopay(_world, tenant, { leaseId, methodId, day }) {
+  const choice = { leaseId, methodId, day };
+  const quote = await tenant.call('autopay.quote', choice);
+  await tenant.call('autopay.turnOn', { ...choice, authorizationId: randomUUID(), digest: quote.digest });
+  return quote;
+}

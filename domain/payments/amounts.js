@@ -18,3 +18,7 @@ export function dueCents({ openInvoices, payableCents }, invoiceId) {
 }
 
 export const totalCents = ({ amountCents, feeCents }) => amountCents + feeCents;
+
+/** The part of a payment that no charge needed. */
+export const creditOf = ({ amountCents, allocations }) =>
+  amountCents - sumOf(allocations, ({ cents }) => cents);

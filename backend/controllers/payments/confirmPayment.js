@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { dateAt } from '@doorsill/domain/calendar/format.js';
+import { feeCents as feeFor } from '@doorsill/domain/money/fees.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { canTakePayment, maxPaymentCents } from '@doorsill/domain/payments/amounts.js';
 import { PREVIEW_LIFE } from '@doorsill/domain/payments/status.js';
@@ -15,13 +16,15 @@ import { submitPayment } from '../../services/payments/submitPayment.js';
 
 const EXPIRED = ['preview_expired', 'Those figures were out of date.'];
 
-function changeSince(preview, { lease, schedule, now }) {
+function changeSince(preview, { lease, method, schedule, now }) {
   if (lease.payableCents !== preview.payableCents) {
     const left = formatMoney(Math.max(lease.payableCents, 0));
     return ['balance_changed', `Your balance changed: ${left} is left to pay.`];
   }
-  if (!isDeepStrictEqual(schedule, preview.schedule))
-    return ['fee_changed', 'Our fees changed a moment ago.'];
+  if (!isDeepStrictEqual(schedule, preview.schedule)) {
+    const fee = formatMoney(feeFor(preview.amountCents, method.kind, schedule));
+    return ['fee_changed', `Our fees changed: yours is now ${fee}.`];
+  }
   return now >= preview.expiresAt ? EXPIRED : null;
 }
 
@@ -39,7 +42,7 @@ async function payPreview(work, context, preview) {
 
   const { id, amountCents, feeCents, invoiceId } = preview;
   const schedule = feeScheduleFrom(fees);
-  const change = changeSince(preview, { lease, schedule, now });
+  const change = changeSince(preview, { lease, method, schedule, now });
   if (change) {
     const allowedCents = Math.min(amountCents, maxPaymentCents(lease, today));
     const terms = { lease, method, invoiceId, schedule, amountCents: allowedCents };

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { METHOD_PROBLEMS, methodProblem } from '@doorsill/domain/payments/methods.js';
 import { invalidField, notFound } from '@doorsill/domain/refusal.js';
 import { atomically } from '../atomic.js';
@@ -32,12 +33,16 @@ export function usableMethod(method, uid, today) {
   return method;
 }
 
-/** Follows a change at the processor, such as a verified account or a reissued card. */
+/** Follows a change at the processor, such as a verified account or a reissued card. A block is never lifted. */
 export const syncMethod = (context, processorMethodId) =>
   atomically(context, async (work) => {
     const path = methodPathFor(processorMethodId);
-    const method = (await work.get(path)) && (await context.processor.getMethod(processorMethodId));
-    if (method) work.update(path, methodFacts(method));
+    const stored = await work.get(path);
+    const found = stored && (await context.processor.getMethod(processorMethodId));
+    if (!found || stored.status === 'blocked') return stored;
+    const method = { ...stored, ...methodFacts(found) };
+    if (!isDeepStrictEqual(method, stored)) work.update(path, method);
+    return method;
   });
 
 /** The bank has withdrawn its leave to charge this method. */

@@ -1,3 +1,6 @@
-export const createLocalGateway = () => ({});
+import { createGateway } from './gateway.js';
+import { presentSheet } from './ProcessorSheet.js';
 
-export const ProcessorSheet = () => null;
+export { ProcessorSheet } from './ProcessorSheet.js';
+
+export const createLocalGateway = (server) => createGateway(server, presentSheet);

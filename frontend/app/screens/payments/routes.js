@@ -1,1 +1,6 @@
-export default {};
+export default {
+  Pay: { path: 'pay/:leaseId' },
+  Receipt: { path: 'receipts/:paymentId' },
+  PaymentMethods: { path: 'payment-methods' },
+  Payouts: { path: 'payouts' },
+};

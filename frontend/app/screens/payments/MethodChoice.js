@@ -1,0 +1,30 @@
+import { METHOD_PROBLEMS, methodProblem } from '@doorsill/domain/payments/methods.js';
+import { Chip, RadioRow, Row } from '../../../src/components';
+import { METHOD_KINDS } from '../../../src/config/methodKinds';
+import { useVerifyMethod } from '../../../src/hooks/payments/useMethods';
+import { useToday } from '../../../src/hooks/useClock';
+
+export function ProblemChip({ problem }) {
+  const look =
+    problem === 'unverified' ? { tone: 'waiting', icon: 'time' } : { tone: 'bad', icon: 'alert-circle' };
+  return <Chip label={METHOD_PROBLEMS[problem].label} {...look} />;
+}
+
+/** A saved method to choose. One that cannot be charged says why, and an unverified one opens its verification. */
+export function MethodChoice({ method, chosen, detail, onChoose, timeZone, disabled }) {
+  const problem = methodProblem(method, useToday(timeZone));
+  const [verify] = useVerifyMethod();
+  const row = { icon: METHOD_KINDS[method.kind].icon, title: method.label };
+  if (!problem)
+    return <RadioRow {...row} detail={detail} chosen={chosen} disabled={disabled} onPress={onChoose} />;
+
+  const verifying = { disabled, onPress: async () => (await verify(method)) && onChoose() };
+  return (
+    <Row
+      {...row}
+      tone="soft"
+      trailing={<ProblemChip problem={problem} />}
+      {...(problem === 'unverified' && verifying)}
+    />
+  );
+}

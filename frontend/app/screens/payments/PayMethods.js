@@ -1,0 +1,72 @@
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { Banner, Icon, Row, RowCard, Section } from '../../../src/components';
+import { METHOD_KINDS } from '../../../src/config/methodKinds';
+import { useOnline } from '../../../src/hooks/useOnline';
+import { MethodChoice } from './MethodChoice';
+
+function describeCost(kind, quote) {
+  const fee = quote ? formatMoney(quote.fees[kind]) : '—';
+  return `Fee ${fee} · ${METHOD_KINDS[kind].speed}`;
+}
+
+function Saving({ fees, kind }) {
+  const other = kind === 'card' ? 'bank' : 'card';
+  const savedCents = fees[kind] - fees[other];
+  if (savedCents <= 0) return null;
+  return (
+    <Banner
+      tone="good"
+      icon="pricetag-outline"
+      message={`Paying by ${other} would save you ${formatMoney(savedCents)}.`}
+    />
+  );
+}
+
+export function PayMethods({ form, methods }) {
+  const { quote } = form.fees;
+  const cannotAdd = !useOnline() || form.adding || form.sending;
+
+  if (methods.length === 0) {
+    return (
+      <Section label="Pay with">
+        <RowCard>
+          {Object.entries(METHOD_KINDS).map(([kind, { name, icon }]) => (
+            <Row
+              key={kind}
+              icon={icon}
+              title={name}
+              detail={describeCost(kind, quote)}
+              accessory={<Icon name="add-circle-outline" tone="brand" size={24} />}
+              disabled={cannotAdd}
+              onPress={() => form.addMethod(kind)}
+            />
+          ))}
+        </RowCard>
+      </Section>
+    );
+  }
+
+  return (
+    <>
+      <Section
+        label="Pay with"
+        link={{ label: 'Add a method', icon: 'add', disabled: cannotAdd, onPress: form.addMethod }}
+      >
+        <RowCard role="radiogroup" aria-label="Pay with">
+          {methods.map((method) => (
+            <MethodChoice
+              key={method.id}
+              method={method}
+              timeZone={form.lease.timeZone}
+              detail={describeCost(method.kind, quote)}
+              chosen={method.id === form.method?.id}
+              disabled={form.sending}
+              onChoose={() => form.chooseMethod(method.id)}
+            />
+          ))}
+        </RowCard>
+      </Section>
+      {quote && form.method && <Saving fees={quote.fees} kind={form.method.kind} />}
+    </>
+  );
+}

@@ -5,8 +5,8 @@ import { formatInviteCode } from './code.js';
 export const inviteHeadline = (lease) =>
   `${lease.names[lease.landlordId]} invited you to pay rent for ${lease.propertyName}, ${unitName(lease.unitLabel)} with Doorsill.`;
 
-export const inviteDeadline = (invite, lease) =>
-  `The invite works once, until ${formatMoment(invite.expiresAt, 'medium', lease.timeZone)}.`;
+export const inviteDeadline = (expiresAt, timeZone) =>
+  `The invite works once, until ${formatMoment(expiresAt, 'medium', timeZone)}.`;
 
 /** The invite as plain text, for an email, a text message or the share sheet. */
 export const inviteText = (invite, lease) =>
@@ -14,5 +14,5 @@ export const inviteText = (invite, lease) =>
     inviteHeadline(lease),
     `Accept it at ${invite.link}`,
     `Or enter this code in the app: ${formatInviteCode(invite.code)}`,
-    inviteDeadline(invite, lease),
+    inviteDeadline(invite.expiresAt, lease.timeZone),
   ].join('\n');

@@ -1,5 +1,6 @@
-import { dayIn, dayOf, monthOf, plusDays, plusMonths } from '../calendar/dates.js';
+import { dayOf, monthOf, plusDays } from '../calendar/dates.js';
 import { formatDate } from '../calendar/format.js';
+import { lastDueDateBy } from './endDates.js';
 import { prorate } from './prorate.js';
 import { firstDueDate, firstRentInvoice, rentInvoice, runsUntil } from './rentSchedule.js';
 
@@ -29,7 +30,7 @@ export function unbilledDays(lease, today) {
   if (dueDate === lease.startDate || !runsUntil(lease, dueDate)) return null;
 
   const to = plusDays(dueDate, -1);
-  const dueBefore = dayIn(plusMonths(monthOf(dueDate), -1), lease.dueDay);
+  const dueBefore = lastDueDateBy(to, lease.dueDay);
   if (lease.startDate > dueBefore) return partMonth(lease, { from: lease.startDate, to });
   return dueDate === today ? null : { from: dueBefore, to, invoice: rentInvoice(lease, dueBefore) };
 }

@@ -1,4 +1,5 @@
 // A unit lists the dates of its leases as `tenancies`: `[{ leaseId, startDate, endDate }]`.
+import { laterOf, plusDays } from '../calendar/dates.js';
 import { formatDate } from '../calendar/format.js';
 import { invalidField } from '../refusal.js';
 import { runsUntil } from './rentSchedule.js';
@@ -31,4 +32,10 @@ export function withTenancy(unit, lease) {
   if (clash) throw overlapRefusal(lease, clash);
   const { id: leaseId, startDate, endDate } = lease;
   return [...others, { leaseId, startDate, endDate }].sort((a, b) => a.startDate.localeCompare(b.startDate));
+}
+
+/** The day on which a new lease would most likely start: today, or once the unit's last lease is over. */
+export function firstFreeDay({ tenancies = [] }, today) {
+  const lastDay = tenancies.at(-1)?.endDate;
+  return lastDay ? laterOf(today, plusDays(lastDay, 1)) : today;
 }

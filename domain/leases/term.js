@@ -18,20 +18,30 @@ function checkNotCancelled(lease) {
   if (lease.cancelledAt) throw new Refusal('cancelled', 'This lease was cancelled. Start a new one instead.');
 }
 
-export function checkEnding(lease, endDate) {
-  checkNotCancelled(lease);
-  if (endDate < lease.startDate)
-    throw badEnd(`Choose its first day, ${formatDate(lease.startDate, 'medium')}, or a later one.`);
-  if (!runsUntil(lease, plusDays(endDate, 1)))
-    throw badEnd(`It already ends ${formatDate(lease.endDate, 'medium')}. Choose an earlier day.`);
-}
+export const isEarlierEnd = (lease, endDate) =>
+  endDate >= lease.startDate && runsUntil(lease, plusDays(endDate, 1));
 
 /** A null `endDate` goes month to month. */
+export const isLaterEnd = (lease, endDate) => Boolean(lease.endDate) && (!endDate || endDate > lease.endDate);
+
+export function checkEnding(lease, endDate) {
+  checkNotCancelled(lease);
+  if (isEarlierEnd(lease, endDate)) return;
+  throw badEnd(
+    endDate < lease.startDate
+      ? `Choose its first day, ${formatDate(lease.startDate, 'medium')}, or a later one.`
+      : `It already ends ${formatDate(lease.endDate, 'medium')}. Choose an earlier day.`,
+  );
+}
+
 export function checkExtension(lease, endDate) {
   checkNotCancelled(lease);
-  if (!lease.endDate) throw badEnd('This lease already runs with no end date.');
-  if (endDate && runsUntil(lease, endDate))
-    throw badEnd(`Choose a day after ${formatDate(lease.endDate, 'medium')}.`);
+  if (isLaterEnd(lease, endDate)) return;
+  throw badEnd(
+    lease.endDate
+      ? `Choose a day after ${formatDate(lease.endDate, 'medium')}.`
+      : 'This lease already runs with no end date.',
+  );
 }
 
 /** The invoices that an earlier end voided and that `lease`, with its present end, holds again. */

@@ -1,6 +1,7 @@
 import { dateAt } from '@doorsill/domain/calendar/format.js';
 import { openingInvoices } from '@doorsill/domain/leases/openingInvoices.js';
 import { checkNewTerm } from '@doorsill/domain/leases/term.js';
+import { Refusal } from '@doorsill/domain/refusal.js';
 import { atomically } from '../../services/atomic.js';
 import { issueInvite, outcomeOfInvite } from '../../services/invites/issueInvite.js';
 import { leaseOfLandlord } from '../../services/leaseAccess.js';
@@ -37,6 +38,15 @@ const newLease = ({ uid, user, now }, { unit, property }, terms) => ({
   shard: shardOf(uid),
 });
 
+/** After a lost reply the form may have been edited, and "saved" would then be untrue of what it shows. */
+function checkSameTerms(saved, terms) {
+  if (Object.keys(terms).some((field) => saved[field] !== terms[field]))
+    throw new Refusal(
+      'already_saved',
+      'This lease was saved before your last edit. Open it from its property.',
+    );
+}
+
 export async function createLease(context, { id, unitId, contact, billEarlierDays, ...terms }) {
   const inviteId = `${id}_first`;
 
@@ -45,7 +55,7 @@ export async function createLease(context, { id, unitId, contact, billEarlierDay
       work.get(`leases/${id}`),
       readPlace(work, { unitId, landlordId: context.uid }),
     ]);
-    if (saved) return leaseOfLandlord(saved, context.uid);
+    if (saved) return checkSameTerms(leaseOfLandlord(saved, context.uid), terms);
 
     const today = dateAt(context.now, place.property.timeZone);
     checkNewTerm(terms, today);

@@ -8,7 +8,7 @@ const inviteEmail = (invite, lease) =>
     paragraphs: [inviteHeadline(lease), 'Open the link to see the terms, or enter this code in the app.'],
     code: formatInviteCode(invite.code),
     action: { label: 'See your invite', url: invite.link },
-    footnote: `${inviteDeadline(invite, lease)} If it isn’t meant for you, ignore this email.`,
+    footnote: `${inviteDeadline(invite.expiresAt, lease.timeZone)} If it isn’t meant for you, ignore this email.`,
   });
 
 /** Sends the invite and notes on it how that went, so that the landlord can share it another way. */

@@ -13,6 +13,9 @@ test('saving a lease issues one invoice, opens its thread and sends one invite, 
   const { leaseId, inviteCode, delivery } = await saveLease(property, fields);
 
   expect(delivery).toBe('sent');
+  await expect(saveLease(property, { ...fields, rentCents: 160000 })).rejects.toMatchObject({
+    reason: 'already_saved',
+  });
   expect(await invoicesOf(world, leaseId)).toEqual([['2027-02-01', 150000, 'open']]);
   expect(await world.list('leases')).toMatchObject([{ inviteStatus: 'pending', inviteCode, tenantId: null }]);
   expect(await world.list('threads')).toMatchObject([{ leaseId }]);

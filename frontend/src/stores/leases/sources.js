@@ -1,7 +1,37 @@
-/** A lease's ledger, newest first. */
-export const ledgerOfLease = (leaseId) => ({
+const PAGE_SIZE = 20;
+
+const ledger = (leaseId) => ({
   collection: 'ledger',
   where: [['leaseId', '==', leaseId]],
   orderBy: [['sequence', 'desc']],
-  pageSize: 20,
 });
+
+/** A lease's ledger, newest first. */
+export const ledgerOfLease = (leaseId) => ({ ...ledger(leaseId), pageSize: PAGE_SIZE });
+
+export const latestEntriesOf = (leaseId, limit) => ({ ...ledger(leaseId), limit });
+
+export const invoicesDueAfter = (leaseId, date) => ({
+  collection: 'invoices',
+  where: [
+    ['leaseId', '==', leaseId],
+    ['dueDate', '>', date],
+  ],
+  orderBy: [['dueDate', 'asc']],
+});
+
+/** For the landlord alone: the latest invite to each person. */
+export const invitesOfLease = (lease) => ({
+  collection: 'invites',
+  where: [
+    ['landlordId', '==', lease.landlordId],
+    ['leaseId', '==', lease.id],
+    ['replacedBy', '==', null],
+  ],
+});
+
+export const inviteById = (inviteId) => ({ doc: `invites/${inviteId}` });
+
+export const unitById = (unitId) => ({ doc: `units/${unitId}` });
+
+export const propertyById = (propertyId) => ({ doc: `properties/${propertyId}` });

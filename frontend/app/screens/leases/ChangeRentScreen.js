@@ -1,0 +1,56 @@
+import { plusDays } from '@doorsill/domain/calendar/dates.js';
+import { formatDate } from '@doorsill/domain/calendar/format.js';
+import { changesReplacedFrom, NOTICE_DAYS } from '@doorsill/domain/leases/rentChange.js';
+import { rentOn } from '@doorsill/domain/leases/rentSchedule.js';
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { Banner, Fact } from '../../../src/components';
+import { AmountField, FormField, SelectField } from '../../../src/components/form';
+import { useRentChangeForm } from '../../../src/hooks/leases/useRentChangeForm';
+import { FormScreen, leaseFormScreen, WhatHappensNext } from './FormScreen';
+
+function Outlook({ lease, from, rentCents }) {
+  const dayBefore = plusDays(from, -1);
+  return (
+    <>
+      {changesReplacedFrom(lease, from).map((planned) => (
+        <Banner
+          key={planned.from}
+          message={`This replaces the change to ${formatMoney(planned.rentCents)} planned for ${formatDate(planned.from, 'medium')}.`}
+        />
+      ))}
+      <WhatHappensNext note="Your tenant is told at once. Invoices already issued stay as they are.">
+        <Fact label={`Until ${formatDate(dayBefore, 'medium')}`} cents={rentOn(lease, dayBefore)} />
+        {rentCents !== undefined && (
+          <Fact total label={`From ${formatDate(from, 'medium')}`} cents={rentCents} />
+        )}
+      </WhatHappensNext>
+    </>
+  );
+}
+
+function ChangeRentForm({ title, lease }) {
+  const { form, dates, increaseFrom } = useRentChangeForm(lease);
+  const { from } = form.values;
+  const options = dates.map((date) => ({
+    value: date,
+    label: formatDate(date, 'medium'),
+    detail: date < increaseFrom ? 'For a lower rent only' : undefined,
+  }));
+
+  return (
+    <FormScreen title={title} place={lease} form={form} submit={{ label: 'Save the new rent' }}>
+      <FormField form={form} name="rentCents" as={AmountField} label="New monthly rent" large />
+      <FormField
+        form={form}
+        name="from"
+        as={SelectField}
+        label="First due on"
+        options={options}
+        hint={`An increase starts at least ${NOTICE_DAYS} days from today. Local law may ask for more notice.`}
+      />
+      {from && <Outlook lease={lease} from={from} rentCents={form.input?.rentCents} />}
+    </FormScreen>
+  );
+}
+
+export const ChangeRentScreen = leaseFormScreen('Change the rent', ChangeRentForm);

@@ -1,0 +1,43 @@
+import { formatMoment } from '@doorsill/domain/calendar/format.js';
+import { comingRentChanges } from '@doorsill/domain/leases/rentChange.js';
+import { rentOn, runsUntil } from '@doorsill/domain/leases/rentSchedule.js';
+import { timeLeft } from '@doorsill/domain/leases/timeLeft.js';
+import { ordinalDay } from '@doorsill/domain/words.js';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Fact, ProgressBar, Row, Section } from '../../../src/components';
+import { PROPERTY_TYPES } from '../../../src/config/propertyTypes';
+import { useToday } from '../../../src/hooks/useClock';
+import { TermFacts } from './TermFacts';
+
+export function LeaseTerms({ lease }) {
+  const today = useToday(lease.timeZone);
+  if (lease.cancelledAt) {
+    const day = formatMoment(lease.cancelledAt, 'medium', lease.timeZone);
+    return (
+      <Banner
+        icon="close-circle-outline"
+        title={`This lease was cancelled on ${day}.`}
+        message="Its invoices were voided."
+      />
+    );
+  }
+
+  const { words, fraction } = timeLeft(lease, today);
+  return (
+    <Section label="Terms">
+      <TermFacts {...lease} rentChanges={comingRentChanges(lease, today)}>
+        <Row icon={PROPERTY_TYPES[lease.propertyType].icon} title={words} detail={lease.addressText}>
+          {fraction !== undefined && (
+            <View style={styles.progress}>
+              <ProgressBar label="Share of the lease that has passed" fraction={fraction} />
+            </View>
+          )}
+        </Row>
+        <Fact label="Due" value={`The ${ordinalDay(lease.dueDay)} of each month`} />
+        <Fact label="Monthly rent" cents={rentOn(lease, runsUntil(lease, today) ? today : lease.endDate)} />
+      </TermFacts>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { marginTop: 6 } });

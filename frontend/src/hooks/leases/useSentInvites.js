@@ -1,0 +1,71 @@
+import { formatInviteCode } from '@doorsill/domain/invites/code.js';
+import { inviteText } from '@doorsill/domain/invites/wording.js';
+import { resendInviteInput } from '@doorsill/domain/schemas/invites.js';
+import { useNavigation } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { confirm } from '../../context/dialogs';
+import { toast } from '../../context/toast';
+import { shareText } from '../../services/shareText';
+import { resendInvite, revokeInvite } from '../../stores/leases/commands';
+import { inviteById, invitesOfLease } from '../../stores/leases/sources';
+import { newId } from '../../utils/newId';
+import { useCheckedForm } from '../useCheckedForm';
+import { useLease } from '../useLease';
+import { joinRecords, useRecords } from '../useRecords';
+import { useTask } from '../useTask';
+
+const REVOKE_QUESTION = {
+  title: 'Revoke this invite?',
+  message: 'Its link and code stop working. The lease stays, and you can send a new invite.',
+  confirmLabel: 'Revoke invite',
+  destructive: true,
+};
+
+export function announceInvite({ delivery }) {
+  if (delivery === 'failed') toast('Saved, but the invite couldn’t be sent.', 'bad');
+  else toast('The invite is on its way.');
+}
+
+export const useSentInvites = (lease) =>
+  joinRecords([useRecords(invitesOfLease(lease))], (invites) =>
+    invites.filter(({ status }) => status !== 'accepted'),
+  );
+
+export function useInviteWithLease(inviteId) {
+  const result = useRecords(inviteById(inviteId));
+  return joinRecords([result, useLease(result.data?.leaseId)], (invite, lease) => ({ invite, lease }));
+}
+
+async function copy(text, done) {
+  if (await setStringAsync(text)) toast(done);
+  else toast('It couldn’t be copied.', 'bad');
+}
+
+export function useInviteActions(invite, lease) {
+  const [copyCode] = useTask(() => copy(formatInviteCode(invite.code), 'Code copied.'));
+
+  const [share] = useTask(async () => {
+    const text = inviteText(invite, lease);
+    if (!(await shareText(text))) await copy(text, 'Invite copied. Paste it into a message.');
+  });
+
+  const [revoke, revoking] = useTask(async () => {
+    if (await confirm(REVOKE_QUESTION)) await revokeInvite(invite.id);
+  });
+
+  return { copyCode, share, revoke, revoking };
+}
+
+export function useResendForm(invite) {
+  const navigation = useNavigation();
+  const [id] = useState(newId);
+  return useCheckedForm({
+    schema: resendInviteInput,
+    defaultValues: { id, replacesId: invite.id, contact: invite.address },
+    async onSubmit(input) {
+      announceInvite(await resendInvite(input));
+      navigation.popTo('Lease', { leaseId: invite.leaseId });
+    },
+  });
+}

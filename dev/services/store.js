@@ -19,6 +19,7 @@ export function createLocalStore({ state, clock, callWebhook }) {
     approve: () => paidFrom(clock.now()),
     decline: () => ({ status: 'declined' }),
     cancel: () => ({ renews: false }),
+    resume: () => ({ renews: true }),
     lapse: () => ({ status: 'lapsed', activeUntil: clock.now(), renews: false }),
     renew: ({ activeUntil }) => paidFrom(Math.max(activeUntil, clock.now())),
   };
@@ -43,8 +44,7 @@ export function createLocalStore({ state, clock, callWebhook }) {
 
     // What a phone asks of its store.
     plan: () => PLAN,
-    receiptsOf: (buyerId) =>
-      purchases.filter((purchase) => purchase.buyerId === buyerId).map(({ receipt }) => receipt),
+    purchasesOf: (buyerId) => purchases.filter((purchase) => purchase.buyerId === buyerId),
     /** Gives the `outcome`, and a `receipt` and `storeId` unless that is `cancelled` or `failed`. */
     buy(buyerId) {
       const outcome = state.nextOutcome;

@@ -1,5 +1,7 @@
+import { nameOf } from '../messages/people.js';
 import { sumOf } from '../money/arithmetic.js';
-import { firstDayOf, lastDayOf, periodName } from './periods.js';
+import { within } from '../properties/scope.js';
+import { firstDayOf, lastDayOf } from './periods.js';
 
 /** The ledger entries that move rent to or from the landlord. No other type is ever counted as rent. */
 export const LINE_TYPES = { payment: 'Payment', return: 'Return', refund: 'Refund' };
@@ -7,9 +9,8 @@ export const LINE_TYPES = { payment: 'Payment', return: 'Return', refund: 'Refun
 export const ALL_PROPERTIES = 'All properties';
 
 /** Which ledger entries a statement holds. Home, the statement and its exports all select with this. */
-export const statementFilters = ({ landlordId, propertyId, period }) => [
-  ['landlordId', '==', landlordId],
-  ...(propertyId ? [['propertyId', '==', propertyId]] : []),
+export const statementFilters = ({ period, ...scope }) => [
+  ...within(scope),
   ['type', 'in', Object.keys(LINE_TYPES)],
   ['date', '>=', firstDayOf(period)],
   ['date', '<=', lastDayOf(period)],
@@ -20,7 +21,7 @@ export const statementLine = (entry, lease) => ({
   type: entry.type,
   propertyName: lease.propertyName,
   unitLabel: lease.unitLabel,
-  tenantName: lease.names[entry.payerId] ?? 'Former tenant',
+  tenantName: nameOf(lease, entry.payerId),
   confirmationNumber: entry.confirmationNumber,
   collectedCents: entry.collectedCents,
   feeCents: entry.feeCents,
@@ -33,6 +34,3 @@ export const totalsOf = (lines) => ({
   collectedCents: sumOf(lines, (line) => line.collectedCents),
   feeCents: sumOf(lines, (line) => line.feeCents),
 });
-
-export const statementTitle = ({ period, propertyName }) =>
-  `${periodName(period)} statement, ${propertyName ?? ALL_PROPERTIES.toLowerCase()}`;

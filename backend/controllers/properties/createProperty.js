@@ -18,7 +18,7 @@ export function createProperty(context, { propertyId, units, ...details }) {
       sortKey: sortKeyOf(details.name),
       landlordId: context.uid,
       unitCount: units.length,
-      leaseCount: 0,
+      activeLeaseCount: 0,
       editCount: 0,
       archived: false,
       createdAt: context.now,

@@ -1,5 +1,6 @@
 import { sortKeyOf } from '@doorsill/domain/properties/names.js';
 import { atomically } from '../../services/atomic.js';
+import { endMomentOf } from '../../services/leases/occupancy.js';
 import { postToLedger } from '../../services/ledger/postToLedger.js';
 import {
   changeProperty,
@@ -19,7 +20,8 @@ export function editProperty(context, { propertyId, ...details }) {
     if (timeZone !== property.timeZone) {
       // The ledger writer works out again when each lease turns late and is next billed.
       for (const lease of await work.query(liveLeasesOf(context, propertyId))) {
-        postToLedger(work, context, lease, (journal) => journal.changeLease({ timeZone }));
+        const endsAt = endMomentOf({ ...lease, timeZone });
+        postToLedger(work, context, lease, (journal) => journal.changeLease({ timeZone, endsAt }));
       }
     }
     const names = { propertyName: name, propertyType: type, addressText };

@@ -1,12 +1,13 @@
 import { notFound } from '@doorsill/domain/refusal.js';
 
-const owned =
-  (collection, what) =>
-  async (work, { uid }, id) => {
-    const record = await work.get(`${collection}/${id}`);
-    if (record?.landlordId !== uid) throw notFound(what);
-    return record;
-  };
+const ofLandlord = (what) => (record, uid) => {
+  if (record?.landlordId !== uid) throw notFound(what);
+  return record;
+};
 
-export const ownProperty = owned('properties', 'property');
-export const ownUnit = owned('units', 'unit');
+export const propertyOfLandlord = ofLandlord('property');
+const unitOfLandlord = ofLandlord('unit');
+
+export const ownProperty = async (work, { uid }, id) => propertyOfLandlord(await work.get(`properties/${id}`), uid);
+
+export const ownUnit = async (work, { uid }, id) => unitOfLandlord(await work.get(`units/${id}`), uid);

@@ -1,3 +1,7 @@
-export const createLocalBilling = () => ({});
+import { services } from '../launcherLink.js';
+import { billingOn } from './localBilling.js';
+import { askInStoreSheet } from './StoreSheet.js';
 
-export const StoreSheet = () => null;
+export { StoreSheet } from './StoreSheet.js';
+
+export const createLocalBilling = ({ call }) => billingOn({ store: services.store, call, ask: askInStoreSheet });

@@ -1,1 +1,4 @@
-export default {};
+export default {
+  LateLeases: { path: 'unpaid' },
+  Statement: { path: 'statement' },
+};

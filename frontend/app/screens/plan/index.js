@@ -1,1 +1,3 @@
-export default { screens: {} };
+import { UpgradeScreen } from './UpgradeScreen';
+
+export default { screens: { Upgrade: UpgradeScreen } };

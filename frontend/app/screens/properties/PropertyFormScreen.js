@@ -1,0 +1,83 @@
+import { Banner } from '../../../src/components';
+import { FormField, SelectField, TileField } from '../../../src/components/form';
+import { PROPERTY_TYPES } from '../../../src/config/propertyTypes';
+import { deviceTimeZone, timeZoneOptions } from '../../../src/config/timeZones';
+import { useProperty } from '../../../src/hooks/properties/useProperties';
+import { useEditPropertyForm, useNewPropertyForm } from '../../../src/hooks/properties/usePropertyForm';
+import { RecordScreen } from './RecordScreen';
+import { SaveScreen } from './SaveScreen';
+import { UnitsField } from './UnitsField';
+
+const TYPE_OPTIONS = Object.entries(PROPERTY_TYPES).map(([value, look]) => ({ value, ...look }));
+
+function PropertyFields({ form, children }) {
+  return (
+    <>
+      <FormField
+        form={form}
+        name="name"
+        label="Name"
+        placeholder="What you and your tenants call it"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('addressText')}
+      />
+      <FormField
+        form={form}
+        name="addressText"
+        label="Address"
+        placeholder="Street, city, state and ZIP"
+        autoCapitalize="words"
+        autoComplete="street-address"
+      />
+      {children}
+      <FormField form={form} name="type" as={TileField} label="Type" options={TYPE_OPTIONS} />
+      <FormField
+        form={form}
+        name="timeZone"
+        as={SelectField}
+        label="Time zone"
+        hint="Rent falls due by the clock at the property."
+        options={timeZoneOptions(form.formState.defaultValues.timeZone, deviceTimeZone())}
+      />
+    </>
+  );
+}
+
+function NewProperty() {
+  const { form, startOver } = useNewPropertyForm();
+  return (
+    <SaveScreen title="New property" form={form} saveLabel="Save property">
+      {startOver && (
+        <Banner
+          message="We kept what you entered last time."
+          link={{ label: 'Start over', icon: 'refresh', onPress: startOver }}
+        />
+      )}
+      <PropertyFields form={form}>
+        <FormField form={form} name="units" as={UnitsField} />
+      </PropertyFields>
+    </SaveScreen>
+  );
+}
+
+function EditProperty({ property }) {
+  const form = useEditPropertyForm(property);
+  return (
+    <SaveScreen title="Edit property" subtitle={property.name} form={form} saveLabel="Save changes">
+      <PropertyFields form={form} />
+    </SaveScreen>
+  );
+}
+
+export function PropertyFormScreen({ route }) {
+  const propertyId = route.params?.propertyId;
+  const saved = useProperty(propertyId);
+  if (!propertyId) return <NewProperty />;
+  return (
+    <RecordScreen title="Edit property" from={saved} what="this property">
+      {(property) => <EditProperty property={property} />}
+    </RecordScreen>
+  );
+}

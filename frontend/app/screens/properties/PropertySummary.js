@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../../src/components';
+import { TileGrid } from '../../../src/components/form';
+import { MonthBlock } from '../landlord/MonthBlock';
+
+const RECORDS = [
+  { value: 'Statement', label: 'Payments', icon: 'cash-outline', tone: 'good' },
+  { value: 'Repairs', label: 'Requests', icon: 'construct-outline', tone: 'waiting' },
+  { value: 'Documents', label: 'Documents', icon: 'document-text-outline' },
+  { value: 'Announcement', label: 'Announce', icon: 'megaphone-outline', tone: 'underWay' },
+];
+
+const TABS = ['Repairs', 'Documents'];
+
+export function PropertySummary({ property, books }) {
+  const { navigate } = useNavigation();
+  const params = { propertyId: property.id };
+  const open = (screen) =>
+    TABS.includes(screen) ? navigate('Tabs', { screen, params }, { pop: true }) : navigate(screen, params);
+
+  return (
+    <>
+      {property.archived && (
+        <Banner
+          tone="waiting"
+          icon="archive-outline"
+          title="Archived."
+          message="It keeps its records and doesn’t count toward your plan."
+        />
+      )}
+      <MonthBlock books={books} />
+      <TileGrid label="This property’s records" options={RECORDS} columns={4} onChange={open} />
+    </>
+  );
+}

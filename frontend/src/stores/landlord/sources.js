@@ -1,0 +1,63 @@
+import { within } from '@doorsill/domain/properties/scope.js';
+import { lastDayOf } from '@doorsill/domain/statements/periods.js';
+import { statementFilters } from '@doorsill/domain/statements/statement.js';
+
+const leases = (scope, ...filters) => ({
+  collection: 'leases',
+  where: [...within(scope), ...filters],
+});
+
+export const lastPostedLease = (scope) => ({
+  ...leases(scope),
+  orderBy: [['postedAt', 'desc']],
+  limit: 1,
+});
+
+export const anyAcceptedLease = (scope) => ({
+  ...leases(scope, ['inviteStatus', '==', 'accepted']),
+  limit: 1,
+});
+
+/** The late leases come first. The query holds no time, so it needs no restart and its saved copy stays usable. */
+export const leasesByLateness = (scope) => ({
+  ...leases(scope, ['lateAt', '>', 0]),
+  orderBy: [['lateAt']],
+});
+
+export const lateCount = (scope, moment) => ({
+  ...leases(scope, ['lateAt', '<=', moment]),
+  totals: [],
+});
+
+export const leasesInFlight = (scope) => ({
+  ...leases(scope, ['inFlightCents', '>', 0]),
+  orderBy: [['inFlightCents', 'desc']],
+});
+
+const unpaidInvoices = (comparison) => ({ month, ...scope }) => ({
+  collection: 'invoices',
+  where: [...within(scope), ['status', 'in', ['open', 'partially_paid']], ['dueDate', comparison, lastDayOf(month)]],
+  orderBy: [['dueDate']],
+});
+
+/** Due in `month` or before it, on any lease, ended or not. */
+export const outstandingInvoices = unpaidInvoices('<=');
+
+/** Issued already, but due after `month`. */
+export const upcomingInvoices = unpaidInvoices('>');
+
+export const statementTotals = (scope) => ({
+  collection: 'ledger',
+  where: statementFilters(scope),
+  totals: ['collectedCents', 'feeCents'],
+});
+
+export const statementEntries = (scope) => ({
+  collection: 'ledger',
+  where: statementFilters(scope),
+  orderBy: [
+    ['date', 'desc'],
+    ['createdAt', 'desc'],
+  ],
+  pageSize: 20,
+});

@@ -1,0 +1,1 @@
+export const entitlementOf = (uid) => ({ doc: `entitlements/${uid}` });

@@ -34,3 +34,5 @@ export const totalsOf = (lines) => ({
   collectedCents: sumOf(lines, (line) => line.collectedCents),
   feeCents: sumOf(lines, (line) => line.feeCents),
 });
+
+export const statementFileName = ({ period, propertyName }) => `Statement ${period} - ${propertyName}`;

@@ -1,1 +1,7 @@
-export default { screens: {} };
+import { LandlordHomeScreen } from './LandlordHomeScreen';
+import { StatementScreen } from './StatementScreen';
+import { UnpaidScreen } from './UnpaidScreen';
+
+export default {
+  screens: { LandlordHome: LandlordHomeScreen, LateLeases: UnpaidScreen, Statement: StatementScreen },
+};

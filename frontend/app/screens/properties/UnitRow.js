@@ -33,7 +33,7 @@ export function UnitRow({ unit, property }) {
   const today = useToday(property.timeZone);
   const [remove] = useRemoveUnit(unit);
   const tenancy = unit.tenancies.find((term) => runsUntil(term, today));
-  const row = { title: unitName(unit.label), lines: 2, accessory: false, style: styles.row };
+  const row = { title: unitName(unit.label), lines: 2, accessory: false };
 
   const actions = {
     newLease: () => navigate('NewLease', { propertyId: property.id, unitId: unit.id }),
@@ -53,7 +53,7 @@ export function UnitRow({ unit, property }) {
 
   return (
     <View style={styles.line}>
-      {tenancy ? <Leased tenancy={tenancy} {...row} /> : <Row detail="Vacant" {...invitation} {...row} />}
+      <View style={styles.row}>{tenancy ? <Leased tenancy={tenancy} {...row} /> : <Row detail="Vacant" {...invitation} {...row} />}</View>
       <IconButton label={`More for ${row.title}`} icon="ellipsis-vertical" tone="soft" style={styles.more} onPress={openMenu} />
     </View>
   );

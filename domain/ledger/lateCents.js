@@ -1,4 +1,4 @@
-import { daysLate, uncoveredCents } from '../ledger/invoices.js';
+import { daysLate, uncoveredCents } from './invoices.js';
 import { sumOf } from '../money/arithmetic.js';
 
 /** What is past its due date on a lease and not covered by money in flight. */

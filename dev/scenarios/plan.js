@@ -11,7 +11,11 @@ export async function givenPlan(world, landlord) {
 export async function givenThreeProperties(world) {
   const landlord = await givenLandlord(world);
   const propertyIds = [];
-  for (const [name, type] of Object.entries({ 'Alder Court': 'apartment', 'Birch House': 'house', 'Mill Storage': 'storage' })) {
+  for (const [name, type] of Object.entries({
+    'Alder Court': 'apartment',
+    'Birch House': 'house',
+    'Mill Storage': 'storage',
+  })) {
     propertyIds.push((await givenProperty(world, { landlord, name, type })).propertyId);
   }
   return { landlord, propertyIds };

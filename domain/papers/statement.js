@@ -26,7 +26,11 @@ function linesTable({ propertyId, lines }, totals) {
     line.confirmationNumber,
     ...figuresOf(line),
   ];
-  return table({ columns: COLUMNS, rows: lines.map(rowOf), total: ['Total', '', '', '', '', ...figuresOf(totals)] });
+  return table({
+    columns: COLUMNS,
+    rows: lines.map(rowOf),
+    total: ['Total', '', '', '', '', ...figuresOf(totals)],
+  });
 }
 
 export function statementPaper(statement, today) {

@@ -20,7 +20,10 @@ test('text stays text and negative amounts stay numbers', () => {
   ]);
 });
 
-test.each(['+1+1', '-2+3', '-1.00+A1', '@SUM(A1)', '\t=1', '=1\n+2'])('the name %j is no formula', (tenantName) => {
-  const { data } = Papa.parse(statementCsv([{ ...LINE, tenantName }]), { header: true });
-  expect(data).toMatchObject([{ Tenant: `'${tenantName}` }]);
-});
+test.each(['+1+1', '-2+3', '-1.00+A1', '@SUM(A1)', '\t=1', '=1\n+2'])(
+  'the name %j is no formula',
+  (tenantName) => {
+    const { data } = Papa.parse(statementCsv([{ ...LINE, tenantName }]), { header: true });
+    expect(data).toMatchObject([{ Tenant: `'${tenantName}` }]);
+  },
+);

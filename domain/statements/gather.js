@@ -2,7 +2,7 @@
 export async function gatherStatement({ propertyId = null, period }, fetchPage, onProgress) {
   const { head, lines, next } = await fetchPage({ propertyId, period });
 
-  for (let after = next; after; ) {
+  for (let after = next; after;) {
     onProgress?.(Math.min(lines.length / head.lineCount, 1));
     const page = await fetchPage({ propertyId, period, after });
     lines.push(...page.lines);

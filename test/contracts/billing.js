@@ -27,10 +27,13 @@ export function billingContract(open) {
     expect(await billing.restore({ userId })).toEqual(granted);
   });
 
-  test.each(['cancelled', 'failed', 'pending'])('a %s purchase says so and leaves the limit at 3', async (reason) => {
-    const { billing, userId, endNextPurchase, entitlement } = await open();
-    await endNextPurchase(reason);
-    await expect(billing.purchase({ userId })).rejects.toMatchObject({ name: 'Refusal', reason });
-    expect((await entitlement()) ?? FREE).toMatchObject(FREE);
-  });
+  test.each(['cancelled', 'failed', 'pending'])(
+    'a %s purchase says so and leaves the limit at 3',
+    async (reason) => {
+      const { billing, userId, endNextPurchase, entitlement } = await open();
+      await endNextPurchase(reason);
+      await expect(billing.purchase({ userId })).rejects.toMatchObject({ name: 'Refusal', reason });
+      expect((await entitlement()) ?? FREE).toMatchObject(FREE);
+    },
+  );
 }

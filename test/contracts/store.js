@@ -58,7 +58,9 @@ export function storeContract(open) {
     const { store, identity, apply } = await bought();
     const notification = await apply('cancel');
     expect(await store.readNotification(notification)).toEqual(identity);
-    expect(await store.readNotification({ ...notification, body: notification.body.toUpperCase() })).toBeNull();
+    expect(
+      await store.readNotification({ ...notification, body: notification.body.toUpperCase() }),
+    ).toBeNull();
     expect(await store.readNotification({ body: '', headers: {} })).toBeNull();
   });
 }

@@ -18,7 +18,13 @@ export async function repeatPayments({ db }, landlord, { months, copies = 1 }) {
       serial += 1;
       const id = `${payment.id}_copy_${serial}`;
       const confirmationNumber = `DS-COPY-${String(serial).padStart(4, '0')}`;
-      batch.create(db.doc(`ledger/${id}`), { ...payment, id, confirmationNumber, month, date: dayIn(month, 1 + (serial % 5)) });
+      batch.create(db.doc(`ledger/${id}`), {
+        ...payment,
+        id,
+        confirmationNumber,
+        month,
+        date: dayIn(month, 1 + (serial % 5)),
+      });
     }
     return batch.commit();
   }

@@ -8,6 +8,7 @@ const ofLandlord = (what) => (record, uid) => {
 export const propertyOfLandlord = ofLandlord('property');
 const unitOfLandlord = ofLandlord('unit');
 
-export const ownProperty = async (work, { uid }, id) => propertyOfLandlord(await work.get(`properties/${id}`), uid);
+export const ownProperty = async (work, { uid }, id) =>
+  propertyOfLandlord(await work.get(`properties/${id}`), uid);
 
 export const ownUnit = async (work, { uid }, id) => unitOfLandlord(await work.get(`units/${id}`), uid);

@@ -9,7 +9,12 @@ export const unitIdIn = (batchId, index) => `${batchId}_${index + 1}`;
 
 export function createUnits(work, { id: propertyId, landlordId }, { batchId, labels }) {
   labels.forEach((label, index) =>
-    work.create(`units/${unitIdIn(batchId, index)}`, { landlordId, propertyId, ...labelled(label), tenancies: [] }),
+    work.create(`units/${unitIdIn(batchId, index)}`, {
+      landlordId,
+      propertyId,
+      ...labelled(label),
+      tenancies: [],
+    }),
   );
 }
 

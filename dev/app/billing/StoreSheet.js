@@ -1,7 +1,11 @@
 import { create } from 'zustand';
 import { Banner, Button, Fact, Row, RowCard, Sheet } from '../../../frontend/src/components';
 
-const BUTTONS = { subscribe: 'Confirm purchase', cancel: 'Cancel subscription', resume: 'Turn renewal back on' };
+const BUTTONS = {
+  subscribe: 'Confirm purchase',
+  cancel: 'Cancel subscription',
+  resume: 'Turn renewal back on',
+};
 
 const useSheet = create(() => ({ visible: false, question: null }));
 

@@ -4,4 +4,5 @@ import { askInStoreSheet } from './StoreSheet.js';
 
 export { StoreSheet } from './StoreSheet.js';
 
-export const createLocalBilling = ({ call }) => billingOn({ store: services.store, call, ask: askInStoreSheet });
+export const createLocalBilling = ({ call }) =>
+  billingOn({ store: services.store, call, ask: askInStoreSheet });

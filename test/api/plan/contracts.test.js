@@ -15,7 +15,13 @@ describe('the local store', () =>
       store.setNextOutcome(outcome);
       return store.buy(buyerId).receipt;
     };
-    return { store, now: clock.now, buy: buyAs('active'), buyPending: buyAs('pending'), change: store.change };
+    return {
+      store,
+      now: clock.now,
+      buy: buyAs('active'),
+      buyPending: buyAs('pending'),
+      change: store.change,
+    };
   }));
 
 describe('the local Billing', () =>

@@ -52,7 +52,9 @@ test('a borrowed or made-up receipt grants nothing, even before its buyer has re
 
 test('a deleted account’s purchase can be restored by one new account', async () => {
   const { world, store, landlord, receipt, storeId } = await subscribed();
-  await Promise.all(['users', 'entitlements'].map((name) => world.db.doc(`${name}/${landlord.uid}`).delete()));
+  await Promise.all(
+    ['users', 'entitlements'].map((name) => world.db.doc(`${name}/${landlord.uid}`).delete()),
+  );
   await store.change(storeId, 'renew');
   expect(await world.list('entitlements')).toEqual([]);
 

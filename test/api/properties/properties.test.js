@@ -5,7 +5,12 @@ import { givenLease } from '../../../dev/scenarios/leases.js';
 import { givenLandlord, givenProperty } from '../../../dev/scenarios/properties.js';
 import { openWorld } from '../../support/openWorld.js';
 
-const DETAILS = { name: 'Mill Storage', type: 'storage', addressText: '9 Mill Road', timeZone: 'America/New_York' };
+const DETAILS = {
+  name: 'Mill Storage',
+  type: 'storage',
+  addressText: '9 Mill Road',
+  timeZone: 'America/New_York',
+};
 
 test('a property of 500 units is saved once, however often the call is sent', async () => {
   const world = openWorld();
@@ -15,7 +20,10 @@ test('a property of 500 units is saved once, however often the call is sent', as
 
   expect(await world.list('properties')).toMatchObject([{ ...DETAILS, unitCount: 500, archived: false }]);
   expect(await world.list('units')).toHaveLength(500);
-  expect(await world.read(`entitlements/${landlord.uid}`)).toMatchObject({ propertyCount: 1, propertyLimit: 3 });
+  expect(await world.read(`entitlements/${landlord.uid}`)).toMatchObject({
+    propertyCount: 1,
+    propertyLimit: 3,
+  });
 
   const oneMore = { propertyId: input.propertyId, batchId: randomUUID(), units: 'Office' };
   await expect(landlord.call('properties.addUnits', oneMore)).rejects.toThrow('at most 500 units');
@@ -23,7 +31,14 @@ test('a property of 500 units is saved once, however often the call is sent', as
 
 test('bad details are refused at their fields', async () => {
   const landlord = await givenLandlord(openWorld());
-  const input = { propertyId: randomUUID(), name: ' ', type: 'castle', addressText: 'x'.repeat(201), timeZone: 'Mars/Base', units: '2b, 2B' };
+  const input = {
+    propertyId: randomUUID(),
+    name: ' ',
+    type: 'castle',
+    addressText: 'x'.repeat(201),
+    timeZone: 'Mars/Base',
+    units: '2b, 2B',
+  };
 
   const { details } = await landlord.call('properties.create', input).catch((error) => error);
   expect(details.fields).toEqual({
@@ -58,14 +73,23 @@ test('units are added once, never twice under one name, and removed only if neve
   const world = openWorld();
   const { landlord, propertyId, unitId } = await givenLease(world);
   const batch = { propertyId, batchId: randomUUID(), units: '3A-3C' };
-  await Promise.all([landlord.call('properties.addUnits', batch), landlord.call('properties.addUnits', batch)]);
+  await Promise.all([
+    landlord.call('properties.addUnits', batch),
+    landlord.call('properties.addUnits', batch),
+  ]);
 
   const again = landlord.call('properties.addUnits', { propertyId, batchId: randomUUID(), units: '4A, 3b' });
   await expect(again).rejects.toThrow('already has a unit “3b”');
-  await expect(landlord.call('properties.renameUnit', { unitId, label: '3A' })).rejects.toThrow('already has');
-  await expect(landlord.call('properties.removeUnit', { unitId })).rejects.toMatchObject({ reason: 'has_leases' });
+  await expect(landlord.call('properties.renameUnit', { unitId, label: '3A' })).rejects.toThrow(
+    'already has',
+  );
+  await expect(landlord.call('properties.removeUnit', { unitId })).rejects.toMatchObject({
+    reason: 'has_leases',
+  });
 
-  await landlord.call('properties.removeUnit', { unitId: (await world.list('units', { label: '3B' }))[0].id });
+  await landlord.call('properties.removeUnit', {
+    unitId: (await world.list('units', { label: '3B' }))[0].id,
+  });
   expect((await world.list('units')).map(({ label }) => label).sort()).toEqual(['2B', '3A', '3C']);
   expect(await world.read(`properties/${propertyId}`)).toMatchObject({ unitCount: 3 });
 });
@@ -73,7 +97,9 @@ test('units are added once, never twice under one name, and removed only if neve
 test('a property is archived only after its last lease has ended', async () => {
   const world = openWorld();
   const { landlord, propertyId } = await givenLease(world, { endDate: '2027-02-28' });
-  await expect(landlord.call('properties.archive', { propertyId })).rejects.toThrow('Unit 2B still has a lease');
+  await expect(landlord.call('properties.archive', { propertyId })).rejects.toThrow(
+    'Unit 2B still has a lease',
+  );
 
   await world.services.clock.stopAt('2027-03-01T15:00:00Z');
   await world.passTime();
@@ -103,9 +129,13 @@ test('of an archive and a lease saved at the same instant, only the first gets t
   };
 
   const first = await rivals();
-  await expect(interrupted(world, first.archive, first.lease)).rejects.toMatchObject({ reason: 'live_lease' });
+  await expect(interrupted(world, first.archive, first.lease)).rejects.toMatchObject({
+    reason: 'live_lease',
+  });
   const second = await rivals();
-  await expect(interrupted(world, second.lease, second.archive)).rejects.toMatchObject({ reason: 'archived' });
+  await expect(interrupted(world, second.lease, second.archive)).rejects.toMatchObject({
+    reason: 'archived',
+  });
 });
 
 test('a lease saved during a rename gets the new name', async () => {

@@ -3,7 +3,13 @@ import { gatherStatement } from '@doorsill/domain/statements/gather.js';
 import { totalsOf } from '@doorsill/domain/statements/statement.js';
 import { expect, test } from 'vitest';
 import { givenLease } from '../../../dev/scenarios/leases.js';
-import { failPayment, givenMethod, pay, refundPayment, settlePayment } from '../../../dev/scenarios/payments.js';
+import {
+  failPayment,
+  givenMethod,
+  pay,
+  refundPayment,
+  settlePayment,
+} from '../../../dev/scenarios/payments.js';
 import { givenLandlord } from '../../../dev/scenarios/properties.js';
 import { openWorld } from '../../support/openWorld.js';
 import { paperPages } from '../../support/pdfText.js';

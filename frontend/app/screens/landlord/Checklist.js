@@ -24,14 +24,18 @@ const stepsFor = ({ property, lease, hasTenant }, payoutStatus) => [
   },
   {
     title: 'Invite your tenant',
-    detail: lease?.inviteStatus === 'pending' ? 'Waiting for them to accept.' : 'They get a link by email or text.',
+    detail:
+      lease?.inviteStatus === 'pending' ? 'Waiting for them to accept.' : 'They get a link by email or text.',
     icon: 'mail-outline',
     done: hasTenant,
     to: lease?.status === 'active' && ['Lease', { leaseId: lease.id }],
   },
   {
     title: 'Set up payouts',
-    detail: payoutStatus === 'in_review' ? 'Your details are being checked.' : 'Say which bank account gets the rent.',
+    detail:
+      payoutStatus === 'in_review'
+        ? 'Your details are being checked.'
+        : 'Say which bank account gets the rent.',
     icon: 'wallet-outline',
     done: payoutStatus === 'ready',
     to: ['Payouts'],
@@ -63,7 +67,11 @@ export function Checklist({ setup }) {
       <Section label={`Getting started · ${steps.length - left.length} of ${steps.length} done`}>
         <RowCard>
           {steps.map(({ done, to, ...row }) => (
-            <Row key={row.title} {...row} {...(done ? DONE : to ? { onPress: () => navigate(...to) } : { tone: 'soft' })} />
+            <Row
+              key={row.title}
+              {...row}
+              {...(done ? DONE : to ? { onPress: () => navigate(...to) } : { tone: 'soft' })}
+            />
           ))}
         </RowCard>
       </Section>

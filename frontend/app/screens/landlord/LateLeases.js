@@ -22,7 +22,12 @@ export function LateLeases({ books }) {
               <LateRow key={lease.id} lease={lease} />
             ))}
             {leases.length === 0 && (
-              <Row icon="checkmark-circle-outline" tone="good" title="Nobody is late" detail="We’ll tell you if that changes." />
+              <Row
+                icon="checkmark-circle-outline"
+                tone="good"
+                title="Nobody is late"
+                detail="We’ll tell you if that changes."
+              />
             )}
           </RowCard>
         )}

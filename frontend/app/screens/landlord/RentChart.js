@@ -55,7 +55,10 @@ export function RentChart({ books }) {
     <Loaded from={useSixMonths(books)} what="the last six months" rows={2}>
       {(months) => (
         <Card>
-          <Section label="Rent collected" link={{ label: 'Statements', onPress: () => navigate('Statement') }}>
+          <Section
+            label="Rent collected"
+            link={{ label: 'Statements', onPress: () => navigate('Statement') }}
+          >
             <Bars months={months} onOpen={(period) => navigate('Statement', { period })} />
           </Section>
         </Card>

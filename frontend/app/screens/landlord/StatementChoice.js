@@ -25,7 +25,10 @@ const SPANS = [
 export function StatementChoice({ scope: { propertyId, period }, thisMonth, onChange }) {
   const properties = useAllProperties().data ?? [];
   const span = isYear(period) ? 'year' : 'month';
-  const periodBySpan = { year: yearOf(period), month: isYear(period) ? earlierOf(`${period}-12`, thisMonth) : period };
+  const periodBySpan = {
+    year: yearOf(period),
+    month: isYear(period) ? earlierOf(`${period}-12`, thisMonth) : period,
+  };
   const [previous, next] = [-1, 1].map((step) => plusPeriods(period, step));
 
   return (
@@ -36,9 +39,18 @@ export function StatementChoice({ scope: { propertyId, period }, thisMonth, onCh
         value={propertyId ?? ''}
         onChange={(chosen) => onChange({ propertyId: chosen || undefined })}
       />
-      <FilterChips label="Period" options={SPANS} value={span} onChange={(chosen) => onChange({ period: periodBySpan[chosen] })} />
+      <FilterChips
+        label="Period"
+        options={SPANS}
+        value={span}
+        onChange={(chosen) => onChange({ period: periodBySpan[chosen] })}
+      />
       <Card style={styles.stepper}>
-        <IconButton label={`Previous ${span}`} icon="chevron-back" onPress={() => onChange({ period: previous })} />
+        <IconButton
+          label={`Previous ${span}`}
+          icon="chevron-back"
+          onPress={() => onChange({ period: previous })}
+        />
         <Text variant="button" aria-live="polite" center style={styles.period}>
           {periodName(period)}
         </Text>

@@ -5,7 +5,12 @@ import { useStatementCsv, useStatementPdf } from '../../../src/hooks/landlord/us
 import { useOnline } from '../../../src/hooks/useOnline';
 
 const WAYS = [
-  { value: 'share', label: 'Share', detail: 'Send it to your accountant or another app.', icon: 'share-outline' },
+  {
+    value: 'share',
+    label: 'Share',
+    detail: 'Send it to your accountant or another app.',
+    icon: 'share-outline',
+  },
   { value: 'download', label: 'Download', detail: 'Keep a copy on this device.', icon: 'download-outline' },
 ];
 
@@ -19,7 +24,13 @@ export function StatementExport({ scope }) {
   const csv = useStatementCsv(scope);
   const disabled = !useOnline() || pdf.busy || csv.busy;
   const progress = pdf.progress ?? csv.progress;
-  const button = (label, file) => ({ label, busy: file.busy, disabled, style: styles.button, onPress: () => askHow(label, file) });
+  const button = (label, file) => ({
+    label,
+    busy: file.busy,
+    disabled,
+    style: styles.button,
+    onPress: () => askHow(label, file),
+  });
 
   return (
     <>

@@ -28,7 +28,11 @@ export function StatementRow({ entry }) {
       trailing={
         <>
           <Money cents={collectedCents} />
-          {label ? <Chip label={label} tone={tone} /> : <Text variant="caption">Fee {formatMoney(feeCents)}</Text>}
+          {label ? (
+            <Chip label={label} tone={tone} />
+          ) : (
+            <Text variant="caption">Fee {formatMoney(feeCents)}</Text>
+          )}
         </>
       }
       onPress={() => navigate('Lease', { leaseId })}

@@ -66,7 +66,14 @@ export function InvoiceRow({ invoice }) {
   const due = formatDate(invoice.dueDate);
   const cents = unpaidCents(invoice);
   if (!lease) {
-    return <Row icon="receipt-outline" title={invoice.label} detail={`Due ${due}`} trailing={<Money cents={cents} />} />;
+    return (
+      <Row
+        icon="receipt-outline"
+        title={invoice.label}
+        detail={`Due ${due}`}
+        trailing={<Money cents={cents} />}
+      />
+    );
   }
   const openInvoices = lease.openInvoices.filter(({ id }) => id === invoice.id);
   return (

@@ -22,7 +22,10 @@ export function PlanOffer({ offer: { title, priceText, period, propertyLimit }, 
         </Spread>
         <Text variant="balance" figures>
           {priceText}
-          <Text variant="strong" tone="soft"> a {period}</Text>
+          <Text variant="strong" tone="soft">
+            {' '}
+            a {period}
+          </Text>
         </Text>
         <Text variant="caption">One price, however many units you rent out.</Text>
       </MoneyBlock>
@@ -58,4 +61,6 @@ export function PlanOffer({ offer: { title, priceText, period, propertyLimit }, 
   );
 }
 
-const styles = StyleSheet.create({ links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, marginTop: -8 } });
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, marginTop: -8 },
+});

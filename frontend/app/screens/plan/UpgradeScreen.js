@@ -11,7 +11,8 @@ import { PlanOffer } from './PlanOffer';
 function Actions({ plan, offer }) {
   const { purchase, purchasing, restore, restoring, manage, outcome } = useUpgrade();
   const disabled = !useOnline() || purchasing || restoring;
-  if (plan.active) return <Button kind="outline" label="Manage subscription" disabled={disabled} onPress={manage} />;
+  if (plan.active)
+    return <Button kind="outline" label="Manage subscription" disabled={disabled} onPress={manage} />;
   return (
     <>
       <Banner {...outcome} />

@@ -16,8 +16,10 @@ export function termOf({ startDate, endDate }) {
 }
 
 function endedLook({ cancelledAt, balanceCents, creditCents }) {
-  if (balanceCents > 0) return { label: `Owes ${formatMoney(balanceCents)}`, tone: 'bad', icon: 'alert-circle' };
-  if (creditCents > 0) return { label: `You owe ${formatMoney(creditCents)}`, tone: 'waiting', icon: 'arrow-undo' };
+  if (balanceCents > 0)
+    return { label: `Owes ${formatMoney(balanceCents)}`, tone: 'bad', icon: 'alert-circle' };
+  if (creditCents > 0)
+    return { label: `You owe ${formatMoney(creditCents)}`, tone: 'waiting', icon: 'arrow-undo' };
   return cancelledAt ? { label: 'Cancelled', tone: 'soft', icon: 'ban' } : STATUSES.lease.ended;
 }
 

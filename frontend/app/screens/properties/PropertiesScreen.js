@@ -12,12 +12,17 @@ const SHELVES = [
   { value: true, label: 'Archived' },
 ];
 
-const NO_MATCH = { icon: 'search', title: 'No property matches', message: 'Try part of its name or its address.' };
+const NO_MATCH = {
+  icon: 'search',
+  title: 'No property matches',
+  message: 'Try part of its name or its address.',
+};
 
 const NONE_ARCHIVED = {
   icon: 'archive-outline',
   title: 'Nothing archived',
-  message: 'Archive a property that you no longer rent out. It keeps its records and frees a place on your plan.',
+  message:
+    'Archive a property that you no longer rent out. It keeps its records and frees a place on your plan.',
 };
 
 const NONE_YET = {
@@ -48,7 +53,9 @@ export function PropertiesScreen({ navigation }) {
       }
       renderRow={(property) => <PropertyRow property={property} books={books} />}
       empty={search.trim() ? NO_MATCH : emptyShelf}
-      footer={<Button label="Add a property" icon="add" onPress={() => navigation.navigate('PropertyForm')} />}
+      footer={
+        <Button label="Add a property" icon="add" onPress={() => navigation.navigate('PropertyForm')} />
+      }
     />
   );
 }

@@ -21,8 +21,16 @@ const LISTS = [
 
 const EMPTY = {
   units: { icon: 'search', title: 'No unit matches', message: 'Try part of its name or number.' },
-  active: { icon: 'document-text-outline', title: 'No leases now', message: 'Tap a vacant unit to start one.' },
-  ended: { icon: 'time-outline', title: 'No past leases', message: 'A lease moves here when it ends, with its history.' },
+  active: {
+    icon: 'document-text-outline',
+    title: 'No leases now',
+    message: 'Tap a vacant unit to start one.',
+  },
+  ended: {
+    icon: 'time-outline',
+    title: 'No past leases',
+    message: 'A lease moves here when it ends, with its history.',
+  },
 };
 
 const EDIT = { value: 'edit', label: 'Edit details', icon: 'create-outline' };
@@ -65,7 +73,9 @@ function PropertyRecord({ property }) {
       }
       groupOf={() => (showsUnits ? occupancy : '')}
       groupLink={() => !archived && { label: 'Add units', icon: 'add', onPress: actions.addUnits }}
-      renderRow={(row) => (showsUnits ? <UnitRow unit={row} property={property} /> : <LeaseRow lease={row} />)}
+      renderRow={(row) =>
+        showsUnits ? <UnitRow unit={row} property={property} /> : <LeaseRow lease={row} />
+      }
       empty={EMPTY[list]}
       footer={archived && <Button label="Restore property" busy={restoring} onPress={restore} />}
     />

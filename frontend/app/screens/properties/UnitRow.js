@@ -42,7 +42,11 @@ export function UnitRow({ unit, property }) {
   };
 
   async function openMenu() {
-    const options = [tenancy && unit.tenancies.at(-1).endDate && NEXT_LEASE, RENAME, unit.tenancies.length === 0 && REMOVE];
+    const options = [
+      tenancy && unit.tenancies.at(-1).endDate && NEXT_LEASE,
+      RENAME,
+      unit.tenancies.length === 0 && REMOVE,
+    ];
     actions[await choose({ title: row.title, options: options.filter(Boolean) })]?.();
   }
 
@@ -53,8 +57,16 @@ export function UnitRow({ unit, property }) {
 
   return (
     <View style={styles.line}>
-      <View style={styles.row}>{tenancy ? <Leased tenancy={tenancy} {...row} /> : <Row detail="Vacant" {...invitation} {...row} />}</View>
-      <IconButton label={`More for ${row.title}`} icon="ellipsis-vertical" tone="soft" style={styles.more} onPress={openMenu} />
+      <View style={styles.row}>
+        {tenancy ? <Leased tenancy={tenancy} {...row} /> : <Row detail="Vacant" {...invitation} {...row} />}
+      </View>
+      <IconButton
+        label={`More for ${row.title}`}
+        icon="ellipsis-vertical"
+        tone="soft"
+        style={styles.more}
+        onPress={openMenu}
+      />
     </View>
   );
 }

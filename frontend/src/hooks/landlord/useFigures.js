@@ -1,5 +1,10 @@
 // `books` is the result of `useBooks`. With a `propertyId` added, the figures are that property's alone.
-import { leasesInFlight, outstandingInvoices, statementTotals, upcomingInvoices } from '../../stores/landlord/sources';
+import {
+  leasesInFlight,
+  outstandingInvoices,
+  statementTotals,
+  upcomingInvoices,
+} from '../../stores/landlord/sources';
 import { joinRecords, useRecords } from '../useRecords';
 
 export function useCollectedCents(books, month = books.month) {

@@ -1,5 +1,11 @@
 import { HOUR } from '@doorsill/domain/durations.js';
-import { lateCount, leasesByLateness, leasesInFlight, outstandingInvoices, upcomingInvoices } from '../../stores/landlord/sources';
+import {
+  lateCount,
+  leasesByLateness,
+  leasesInFlight,
+  outstandingInvoices,
+  upcomingInvoices,
+} from '../../stores/landlord/sources';
 import { useNow } from '../useClock';
 import { useRecords } from '../useRecords';
 

@@ -1,4 +1,9 @@
-import { freeEntitlement, isPlanActive, planStateAt, propertyLimitAt } from '@doorsill/domain/plan/entitlement.js';
+import {
+  freeEntitlement,
+  isPlanActive,
+  planStateAt,
+  propertyLimitAt,
+} from '@doorsill/domain/plan/entitlement.js';
 import { entitlementOf } from '../../stores/plan/sources';
 import { clock } from '../../services/clock';
 import { useNow } from '../useClock';

@@ -1,7 +1,14 @@
 import { counted, unitName } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { leasesOf, occupiedUnits, propertiesOf, propertyById, propertyTotals, unitsOf } from '../../stores/properties/sources';
+import {
+  leasesOf,
+  occupiedUnits,
+  propertiesOf,
+  propertyById,
+  propertyTotals,
+  unitsOf,
+} from '../../stores/properties/sources';
 import { useToday } from '../useClock';
 import { joinRecords, useRecords } from '../useRecords';
 import { useUid } from '../useSession';
@@ -15,8 +22,9 @@ export const useProperties = ({ archived, search }) =>
 /** Every property, the archived ones last. */
 export function useAllProperties() {
   const uid = useUid();
-  return joinRecords([useRecords(propertiesOf(uid, false)), useRecords(propertiesOf(uid, true))], (...lists) =>
-    lists.flat(),
+  return joinRecords(
+    [useRecords(propertiesOf(uid, false)), useRecords(propertiesOf(uid, true))],
+    (...lists) => lists.flat(),
   );
 }
 

@@ -9,7 +9,13 @@ import { newId } from '../../utils/newId';
 import { useUpgradeDetour } from '../plan/useUpgradeDetour';
 import { useCheckedForm } from '../useCheckedForm';
 
-const blankFields = () => ({ name: '', type: 'apartment', addressText: '', units: '', timeZone: deviceTimeZone() });
+const blankFields = () => ({
+  name: '',
+  type: 'apartment',
+  addressText: '',
+  units: '',
+  timeZone: deviceTimeZone(),
+});
 
 /** `startOver` is there while the form shows a draft from an earlier visit. */
 export function useNewPropertyForm() {

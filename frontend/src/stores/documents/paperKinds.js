@@ -1,6 +1,7 @@
 import { authorizationPaper } from '@doorsill/domain/papers/authorization.js';
 import { invoicePaper } from '@doorsill/domain/papers/invoice.js';
 import { invoiceById } from '../history/sources';
+import { fetchStatementPaper } from '../landlord/statements';
 
 /**
  * How a filed document is drawn, by the `type` of its `source`. `records(source)`, if there is one, names what
@@ -11,5 +12,6 @@ export const PAPER_KINDS = {
     records: ({ invoiceId }) => invoiceById(invoiceId),
     paper: ({ data, lease, today }) => invoicePaper({ invoice: data, lease, today }),
   },
+  statement: { paper: fetchStatementPaper },
   authorization: { paper: authorizationPaper },
 };

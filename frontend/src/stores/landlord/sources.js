@@ -34,11 +34,17 @@ export const leasesInFlight = (scope) => ({
   orderBy: [['inFlightCents', 'desc']],
 });
 
-const unpaidInvoices = (comparison) => ({ month, ...scope }) => ({
-  collection: 'invoices',
-  where: [...within(scope), ['status', 'in', ['open', 'partially_paid']], ['dueDate', comparison, lastDayOf(month)]],
-  orderBy: [['dueDate']],
-});
+const unpaidInvoices =
+  (comparison) =>
+  ({ month, ...scope }) => ({
+    collection: 'invoices',
+    where: [
+      ...within(scope),
+      ['status', 'in', ['open', 'partially_paid']],
+      ['dueDate', comparison, lastDayOf(month)],
+    ],
+    orderBy: [['dueDate']],
+  });
 
 /** Due in `month` or before it, on any lease, ended or not. */
 export const outstandingInvoices = unpaidInvoices('<=');

@@ -8,4 +8,5 @@ export const fetchStatement = (scope, onProgress) =>
 export const fetchStatementPaper = async ({ source, today }, onProgress) =>
   statementPaper(await fetchStatement(source, onProgress), today);
 
-export const fileStatement = ({ propertyId = null, period }) => call('statements.file', { propertyId, period });
+export const fileStatement = ({ propertyId = null, period }) =>
+  call('statements.file', { propertyId, period });

@@ -20,9 +20,12 @@ export function remindByHand(context, { leaseId }) {
     const id = `${leaseId}_${today}`;
     const debt = arrearsOf(lease, today);
     const sendAt = nextDecentMoment(now, lease.timeZone);
-    if (sendAt === now) await remindTenants(work, context, { id, step: BY_HAND, lease, debt });
-    else
-      work.create(`reminders/${id}`, { ...unsentReminderOf(lease, debt.invoiceId), step: BY_HAND, sendAt });
+    if (sendAt === now) {
+      await remindTenants(work, context, { id, step: BY_HAND, lease, debt });
+    } else {
+      const held = { step: BY_HAND, sendAt, heldUntil: sendAt };
+      work.create(`reminders/${id}`, { ...unsentReminderOf(lease, debt.invoiceId), ...held });
+    }
 
     work.update(`leases/${leaseId}`, { remindedAt: sendAt });
     return { sendAt };

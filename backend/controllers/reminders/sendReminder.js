@@ -18,7 +18,10 @@ async function sendScheduled(work, context, { id, invoiceId, lastStep }, lease) 
   return { ...plan, lastStep: step };
 }
 
-async function sendHeldOvernight(work, context, { id }, lease) {
+async function sendHeldOvernight(work, context, { id, heldUntil }, lease) {
+  const isOvertaken = lease.remindedAt !== heldUntil;
+  if (isOvertaken) return NOTHING_PLANNED;
+
   const sendAt = nextDecentMoment(context.now, lease.timeZone);
   if (sendAt > context.now) return { sendAt };
 

@@ -1,3 +1,4 @@
+import account from './account.js';
 import autopay from './autopay.js';
 import documents from './documents.js';
 import leases from './leases.js';
@@ -12,6 +13,7 @@ import repairs from './repairs.js';
  * It may add a `tone` for its icon, and for its email an `actionLabel` and a list of `items`.
  */
 export const WORDING = {
+  ...account,
   ...autopay,
   ...documents,
   ...leases,

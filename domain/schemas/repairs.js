@@ -19,17 +19,16 @@ export const createRequestInput = requestForm.extend({ id: newRecordId, leaseId:
 
 const onRequest = { id: newRecordId, requestId: recordId };
 
-export const moveForm = z.object({
-  status: z.enum(REQUEST_STEPS, { message: 'Choose a status.' }),
-  text: optionalText(LIMITS.description),
-});
-
-export const moveRequestInput = moveForm.extend(onRequest);
-
 export const noteForm = z.object({ text: requiredText(LIMITS.description, 'Write your note.') });
 
 export const addNoteInput = noteForm.extend(onRequest);
 
-export const stillAProblemForm = z.object({ text: optionalText(LIMITS.description) });
+/** The few words that may go with a move, or with "Still a problem". */
+export const remarkForm = z.object({ text: optionalText(LIMITS.description) });
 
-export const stillAProblemInput = stillAProblemForm.extend(onRequest);
+export const stillAProblemInput = remarkForm.extend(onRequest);
+
+export const moveRequestInput = remarkForm.extend({
+  ...onRequest,
+  status: z.enum(REQUEST_STEPS, { message: 'Choose a status.' }),
+});

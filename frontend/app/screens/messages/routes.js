@@ -1,1 +1,4 @@
-export default {};
+export default {
+  Thread: { path: 'messages/:leaseId' },
+  Announcement: { path: 'announce/:propertyId' },
+};

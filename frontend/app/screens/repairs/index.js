@@ -1,3 +1,9 @@
 import { useCourier } from '../../../src/hooks/outbox/useOutbox';
+import { NewRequestScreen } from './NewRequestScreen';
+import { RepairsScreen } from './RepairsScreen';
+import { RequestScreen } from './RequestScreen';
 
-export default { screens: {}, background: [useCourier] };
+export default {
+  screens: { Repairs: RepairsScreen, NewRequest: NewRequestScreen, Request: RequestScreen },
+  background: [useCourier],
+};

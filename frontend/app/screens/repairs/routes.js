@@ -1,1 +1,4 @@
-export default {};
+export default {
+  NewRequest: { path: 'repairs/new' },
+  Request: { path: 'repairs/:requestId' },
+};

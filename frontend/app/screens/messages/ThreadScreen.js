@@ -1,0 +1,105 @@
+import { otherSideOf } from '@doorsill/domain/messages/people.js';
+import { placeOf, unitName } from '@doorsill/domain/words.js';
+import { useRef, useState } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Button, EmptyState, Loaded, ScreenFrame, Text } from '../../../src/components';
+import { PhotoViewer } from '../../../src/components/photos/PhotoViewer';
+import { OfflineNotice } from '../../../src/components/shell/OfflineNotice';
+import { SPACE } from '../../../src/config/theme';
+import { useConversation } from '../../../src/hooks/messages/useConversation';
+import { useToday } from '../../../src/hooks/useClock';
+import { useLease } from '../../../src/hooks/useLease';
+import { useOnline } from '../../../src/hooks/useOnline';
+import { joinRecords } from '../../../src/hooks/useRecords';
+import { useUid } from '../../../src/hooks/useSession';
+import { Bubble } from './Bubble';
+import { Composer } from './Composer';
+
+function titlesFor(lease, uid) {
+  if (!lease) return { title: 'Messages' };
+  const who = lease.tenantIds.length > 1 ? 'Landlord and roommates' : 'Landlord';
+  return {
+    title: otherSideOf(lease, uid),
+    subtitle: lease.landlordId === uid ? placeOf(lease) : `${who} · ${unitName(lease.unitLabel)}`,
+  };
+}
+
+function NoMessages({ lease }) {
+  const message =
+    lease.tenantIds.length > 0
+      ? 'Write the first one below. Only names show here, never a phone number or an email address.'
+      : 'What you write below will be here when your tenant accepts the invite.';
+  return <EmptyState icon="chatbubbles-outline" title="No messages yet" message={message} />;
+}
+
+/** What stands above the oldest message in hand. */
+function Earlier({ stored: { hasMore, error, loadMore, retry }, online }) {
+  if (!hasMore && !error) return null;
+  return online ? (
+    <Button kind="plain" label="Show earlier messages" onPress={error ? retry : loadMore} />
+  ) : (
+    <Text variant="caption" center>
+      Connect to see earlier messages.
+    </Text>
+  );
+}
+
+function Conversation({ leaseId }) {
+  const online = useOnline();
+  const today = useToday();
+  const found = useLease(leaseId);
+  const { stored, messages } = useConversation(leaseId);
+  const [openKey, setOpenKey] = useState(null);
+  const list = useRef(null);
+  const lease = found.data;
+  const showNewest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+
+  return (
+    <ScreenFrame
+      {...titlesFor(lease, useUid())}
+      footer={lease && <Composer leaseId={leaseId} onSend={showNewest} />}
+    >
+      {!online && (
+        <View style={styles.notice}>
+          <OfflineNotice note="Messages are sent once you’re back online." />
+        </View>
+      )}
+      {lease && messages.length > 0 ? (
+        <FlatList
+          ref={list}
+          inverted
+          role="log"
+          aria-label="Conversation"
+          tabIndex={0}
+          data={messages}
+          renderItem={({ item }) => (
+            <Bubble message={item} lease={lease} today={today} onOpenPhoto={setOpenKey} />
+          )}
+          onEndReached={stored.hasMore ? stored.loadMore : undefined}
+          onEndReachedThreshold={0.3}
+          initialNumToRender={12}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.page}
+          ListFooterComponent={<Earlier stored={stored} online={online} />}
+        />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+          <Loaded from={joinRecords([found, stored], Boolean)} what="this conversation">
+            {() => <NoMessages lease={lease} />}
+          </Loaded>
+        </ScrollView>
+      )}
+      <PhotoViewer openKey={openKey} onClose={() => setOpenKey(null)} />
+    </ScreenFrame>
+  );
+}
+
+export const ThreadScreen = ({ route: { params } }) => (
+  <Conversation key={params.leaseId} leaseId={params.leaseId} />
+);
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACE.margin, paddingTop: SPACE.gap, paddingBottom: 4 },
+  page: { flexGrow: 1, padding: SPACE.margin },
+});

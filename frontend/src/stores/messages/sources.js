@@ -1,0 +1,30 @@
+import { audienceFilters } from '@doorsill/domain/messages/audience.js';
+
+const PAGE_SIZE = 20;
+
+export const threadOf = (leaseId) => ({ doc: `threads/${leaseId}` });
+
+export const threadsOfLandlord = (uid, { unreadOnly, propertyId }, pageSize = PAGE_SIZE) => ({
+  collection: 'threads',
+  where: [
+    ['landlordId', '==', uid],
+    unreadOnly && ['unreadBy', 'array-contains', uid],
+    propertyId && ['propertyId', '==', propertyId],
+  ].filter(Boolean),
+  orderBy: [['updatedAt', 'desc']],
+  pageSize,
+});
+
+export const messagesOf = (leaseId) => ({
+  collection: `threads/${leaseId}/messages`,
+  orderBy: [['sentAt', 'desc']],
+  pageSize: PAGE_SIZE,
+});
+
+export const markersOf = (leaseId) => ({ collection: `threads/${leaseId}/markers` });
+
+export const audienceCount = (uid, propertyId) => ({
+  collection: 'leases',
+  where: audienceFilters(uid, propertyId),
+  totals: [],
+});

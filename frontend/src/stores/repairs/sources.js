@@ -1,0 +1,38 @@
+const PAGE_SIZE = 20;
+const NEWEST_FIRST = ['updatedAt', 'desc'];
+
+/** A `scope` is `{ leaseId }` for a tenant, and `{ landlordId }` with perhaps a `propertyId` for a landlord. */
+const requestsIn = (scope, open) => ({
+  collection: 'requests',
+  where: [
+    ...Object.entries(scope).flatMap(([field, value]) => (value ? [[field, '==', value]] : [])),
+    ['open', '==', open],
+  ],
+});
+
+/** A landlord's open requests come urgent first. */
+export const requestList = (scope, open, pageSize = PAGE_SIZE) => ({
+  ...requestsIn(scope, open),
+  orderBy: scope.landlordId && open ? [['urgencyRank', 'desc'], NEWEST_FIRST] : [NEWEST_FIRST],
+  pageSize,
+});
+
+export const newestRequest = (scope, open) => ({
+  ...requestsIn(scope, open),
+  orderBy: [NEWEST_FIRST],
+  limit: 1,
+});
+
+export const requestCount = (scope, open) => ({ ...requestsIn(scope, open), totals: [] });
+
+export const requestById = (requestId) => ({ doc: `requests/${requestId}` });
+
+export const notesOf = ({ id, leaseId }) => ({
+  collection: 'requestNotes',
+  where: [
+    ['leaseId', '==', leaseId],
+    ['requestId', '==', id],
+  ],
+  orderBy: [['sequence', 'desc']],
+  pageSize: PAGE_SIZE,
+});

@@ -1,0 +1,78 @@
+// The simulation's own idea of what is right. It imports none of the product's rules, so it cannot share a mistake.
+export const DAY = 86_400_000;
+
+export const OPENING_FEES = {
+  bank: { basisPoints: 80, fixedCents: 0, capCents: 500 },
+  card: { basisPoints: 290, fixedCents: 30, capCents: null },
+};
+
+export const sum = (items, field) => items.reduce((total, item) => total + item[field], 0);
+
+export function feeUnder({ basisPoints, fixedCents, capCents }, amountCents) {
+  const share = (BigInt(amountCents) * BigInt(basisPoints) + 5000n) / 10000n;
+  return Math.min(Number(share) + fixedCents, capCents ?? Infinity);
+}
+
+export function localTime(moment, timeZone) {
+  // Swedish writes a moment as 2027-01-31 09:00:00.
+  const [date, time] = new Date(moment).toLocaleString('sv', { timeZone }).split(' ');
+  return { date, day: Number(date.slice(8)), hour: Number(time.slice(0, 2)) };
+}
+
+const asDate = (moment) => new Date(moment).toISOString().slice(0, 10);
+
+export const daysOn = (date, days) => asDate(Date.parse(date) + days * DAY);
+
+/** `day` of the month that is `months` after that of `date`. */
+export const monthsOn = (date, months, day) =>
+  asDate(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months, day));
+
+/** What the people on one lease have asked for and been shown. */
+export class Book {
+  rentChanges = [];
+  /** Payment id to the preview that was confirmed, with the fee that these books work out for it. */
+  confirmed = new Map();
+  /** Lists of payment ids that were previewed on one balance and confirmed together. */
+  races = [];
+  /** Each `{ from, until, day, methodId, kind, rate, skippedMonth }` for which autopay was allowed. */
+  mandates = [];
+
+  constructor(terms) {
+    Object.assign(this, terms);
+  }
+
+  get firstDueDate() {
+    const thisMonth = monthsOn(this.startDate, 0, this.dueDay);
+    return thisMonth >= this.startDate ? thisMonth : monthsOn(thisMonth, 1, this.dueDay);
+  }
+
+  /** The rent that should have been billed by `today`. */
+  bills(today) {
+    const bills = [];
+    let dueDate = this.firstDueDate;
+    do {
+      const change = this.rentChanges.findLast(({ from }) => from <= dueDate);
+      bills.push({ dueDate, amountCents: (change ?? this).rentCents });
+      dueDate = monthsOn(dueDate, 1, this.dueDay);
+    } while (dueDate <= daysOn(today, 10));
+    return bills.filter((bill) => !this.endDate || bill.dueDate <= this.endDate);
+  }
+
+  /** The month that autopay should pay when it runs on `date`. */
+  autopayMonth(date) {
+    const k = Number(date.slice(8)) - this.dueDay;
+    const pointsAt = monthsOn(date, (k >= 21) - (k < -10), this.dueDay);
+    const isLate = pointsAt < date;
+    const paysFirst =
+      isLate && date >= this.startDate && monthsOn(pointsAt, 1, this.dueDay) === this.firstDueDate;
+    return (paysFirst ? this.firstDueDate : pointsAt).slice(0, 7);
+  }
+}
+
+export const spanAt = (spans, moment) => spans.find(({ from, until }) => from <= moment && moment < until);
+
+/** Ends the span that is open at `moment`, and opens another if its `facts` are given. */
+export function replaceSpan(spans, moment, facts) {
+  Object.assign(spanAt(spans, moment) ?? {}, { until: moment });
+  if (facts) spans.push({ ...facts, from: moment, until: Infinity });
+}

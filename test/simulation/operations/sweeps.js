@@ -1,0 +1,33 @@
+import { DAY, localTime, spanAt } from '../books.js';
+import { AFTER_A_RUN, audit } from '../invariants/index.js';
+
+/** The books whose autopay gets its first chance to run in this sweep. */
+function dueToRun({ state, now }) {
+  return state.books.filter((book) => {
+    const { date, day, hour } = localTime(now, book.timeZone);
+    if (spanAt(book.mandates, now)?.day !== day || hour < 9 || book.lastChanceToRun === date) return false;
+    book.lastChanceToRun = date;
+    return true;
+  });
+}
+
+const isDown = ({ state, now }) => now < state.sweepDownUntil;
+
+const sweeping = (copies) => async (turn) => {
+  if (isDown(turn)) return false;
+  const due = dueToRun(turn);
+  await Promise.all(Array.from({ length: copies }, () => turn.world.backend.sweep()));
+  if (copies === 1 && !turn.crashPoint) await audit(turn, AFTER_A_RUN, due);
+};
+
+function goDown({ state, dice, now }) {
+  if (dice.chance(0.6)) return false;
+  state.sweepDownUntil = now + dice.between(1, 6) * DAY;
+}
+
+export default {
+  sweep: { weight: 36, canCrash: true, run: sweeping(1) },
+  'two sweeps at once': { weight: 8, canCrash: true, run: sweeping(2) },
+  'sweep is skipped': { weight: 30, run: isDown },
+  'sweep goes down for days': { weight: 1, run: goDown },
+};

@@ -1,0 +1,106 @@
+import { Refusal } from '@doorsill/domain/refusal.js';
+import { createIsolatedWorld } from '../support/isolatedWorld.js';
+import { DAY, localTime, OPENING_FEES } from './books.js';
+import { diceFor } from './dice.js';
+import { CRASH_POINTS, isInjected, PLANTS, wireCrashes } from './faults.js';
+import { ALWAYS, audit, ONCE_FAULTS_STOP } from './invariants/index.js';
+import { OPERATIONS } from './operations/index.js';
+import { moveIn } from './operations/leases.js';
+
+const WEIGHTS = Object.fromEntries(Object.entries(OPERATIONS).map(([name, { weight }]) => [name, weight]));
+const CRASH_RATE = 0.15;
+const AUDITS = 10;
+
+/** Long enough for transfers to clear, and for the last look for a return whose webhook was lost. */
+const QUIET_DAYS = [0.1, 1, 7, 10, 70];
+
+function startSimulation(world, { seed, tenants, plant }) {
+  const { processor, clock } = world.services;
+  const counts = {};
+  const state = { tenants, books: [], feeHistory: [{ ...OPENING_FEES, from: 0, until: Infinity }] };
+
+  function count(group, name) {
+    counts[group] ??= {};
+    counts[group][name] = (counts[group][name] ?? 0) + 1;
+  }
+  const turnFor = (...name) => ({
+    world,
+    processor,
+    state,
+    count,
+    now: clock.now(),
+    dice: diceFor(seed, ...name),
+  });
+
+  if (plant) Object.assign(processor, PLANTS[plant](processor));
+  const crashingAt = wireCrashes(world, (point) => count('Crashes', point));
+  return { counts, turnFor, crashingAt, wait: (ms) => clock.stopAt(clock.now() + Math.ceil(ms)) };
+}
+
+/** Gives the name of what happened, or null where the chosen operation had nothing to act on. */
+async function operate(turn, crashingAt) {
+  const { world, dice, state, now, count } = turn;
+  const name = dice.weighted(WEIGHTS);
+  const book = dice.pick(state.books);
+  const { run, canCrash } = OPERATIONS[name];
+  const crashPoint = canCrash && dice.chance(CRASH_RATE) ? dice.pick(CRASH_POINTS) : null;
+  const today = localTime(now, book.timeZone).date;
+
+  const result = await crashingAt(crashPoint, async () => run({ ...turn, book, today, crashPoint })).catch(
+    (error) => {
+      if (error instanceof Refusal) count('Refusals', error.reason);
+      else if (!isInjected(error)) throw error;
+    },
+  );
+  rejectLoggedErrors(world);
+  return result === false ? null : name;
+}
+
+function rejectLoggedErrors(world) {
+  const cause = world.errors.splice(0).find((logged) => !logged.some(isInjected));
+  if (cause) throw new Error('The server logged an error that no injected fault explains.', { cause });
+}
+
+async function calmDown({ turnFor, wait }) {
+  const { world, processor, state, count } = turnFor('calm');
+  await processor.setFaults({ webhooks: 'normal', calls: 'normal' });
+  await Promise.all(state.books.map(({ tenant, leaseId }) => tenant.call('autopay.turnOff', { leaseId })));
+  for (const days of QUIET_DAYS) {
+    wait(days * DAY);
+    await world.passTime();
+  }
+  rejectLoggedErrors(world);
+  for (const { autopay, status, failure } of await world.list('payments'))
+    count(autopay ? 'Autopay payments' : 'Payments by hand', failure?.returned ? 'returned' : status);
+}
+
+/** Lives through `operations` random events in about `days`. Gives the counts, and the `failure` if there is one. */
+export async function simulate({ operations, days, ...options }) {
+  const start = Date.parse('2027-01-01') + diceFor(options.seed).between(0, 730) * DAY;
+  const world = createIsolatedWorld({ now: start });
+  const simulation = startSimulation(world, options);
+  const { counts, turnFor, crashingAt, wait } = simulation;
+  let done = 0;
+
+  try {
+    for (let index = 0; index < options.tenants * 0.75; index += 1) await moveIn(turnFor('tenant', index));
+    for (let draw = 0; done < operations; draw += 1) {
+      // No two operations share a moment, so the books can tell which came first.
+      wait(1);
+      const turn = turnFor(draw);
+      const name = await operate(turn, crashingAt);
+      if (!name) continue;
+      done += 1;
+      turn.count('Operations', name);
+      if (done % Math.ceil(operations / AUDITS) === 0) await audit(turn, ALWAYS);
+      wait(diceFor(options.seed, 'wait', done).between(0, (2 * days * DAY) / operations));
+    }
+    await calmDown(simulation);
+    await audit(turnFor('end'), { ...ALWAYS, ...ONCE_FAULTS_STOP });
+    return { done, counts, failure: null };
+  } catch (failure) {
+    return { done, counts, failure };
+  } finally {
+    await world.close();
+  }
+}

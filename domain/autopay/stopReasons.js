@@ -6,3 +6,7 @@ export const STOP_REASONS = {
   mandate_revoked: (method) => `Your bank no longer allows charges to ${method}.`,
   lease_ended: () => 'Your lease has ended.',
 };
+
+/** Whether trouble with its method turned autopay off, which a tenant who relies on it needs to notice. */
+export const stoppedByItself = (autopay) =>
+  ['method_removed', 'card_expired', 'mandate_revoked'].includes(autopay?.stopReason);

@@ -1,1 +1,3 @@
-export default { screens: {} };
+import { AutopayScreen } from './AutopayScreen';
+
+export default { screens: { Autopay: AutopayScreen } };

@@ -1,1 +1,1 @@
-export default {};
+export default { Autopay: { path: 'autopay/:leaseId' } };

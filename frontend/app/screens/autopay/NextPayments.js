@@ -1,0 +1,90 @@
+import { skippable } from '@doorsill/domain/autopay/charges.js';
+import { formatDate } from '@doorsill/domain/calendar/format.js';
+import { sumOf } from '@doorsill/domain/money/arithmetic.js';
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { counted } from '@doorsill/domain/words.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Chip, Fact, Loaded, Row, RowCard, Section, Text } from '../../../src/components';
+import { useSkip } from '../../../src/hooks/autopay/useAutopayControls';
+
+function Charge({ charge, monthly, today }) {
+  const { runDate, skipped, amountCents, feeCents, totalCents } = charge;
+  const label = `${runDate === today ? 'Today' : formatDate(runDate)} · ${charge.label}`;
+  if (skipped)
+    return (
+      <Fact label={label}>
+        <Chip label="Skipped" tone="waiting" icon="play-skip-forward" />
+      </Fact>
+    );
+  if (totalCents === undefined) return <Fact label={label} value={`${formatMoney(amountCents)} + fee`} />;
+  return (
+    <View>
+      <Fact label={label} cents={totalCents} />
+      {amountCents !== monthly.amountCents && (
+        <Text variant="caption" figures style={styles.parts}>
+          {formatMoney(amountCents)} + {formatMoney(feeCents)} fee
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function LeftToPay({ invoices: [first, ...others], form: { lease, online } }) {
+  const { navigate } = useNavigation();
+  if (!first) return null;
+  const alsoOthers = others.length > 0 ? ` and ${counted(others.length, 'other charge')}` : '';
+  const owed = formatMoney(sumOf([first, ...others], ({ amountCents }) => amountCents));
+  const params = { leaseId: lease.id, ...(others.length === 0 && { invoiceId: first.id }) };
+  return (
+    <Banner
+      tone="waiting"
+      icon="alert-circle-outline"
+      title={`Autopay won’t pay ${first.label}${alsoOthers}.`}
+      message={`${owed}, due ${others.length > 0 ? 'from ' : ''}${formatDate(first.dueDate)}, is yours to pay.`}
+      link={{ label: 'Pay it now', disabled: !online, onPress: () => navigate('Pay', params) }}
+    />
+  );
+}
+
+export function NextPayments({ form }) {
+  const { quote, isOn, isInForce, online, today } = form;
+  const [toggleSkip, skipping] = useSkip(form);
+  const next = isInForce && quote.data && skippable(quote.data.charges);
+  const link = next && {
+    label: next.skipped ? 'Undo the skip' : 'Skip the next one',
+    disabled: !online || skipping,
+    onPress: () => toggleSkip(next),
+  };
+
+  return (
+    <Section label={isOn ? 'Next payments' : 'Next payments, once it’s on'} link={link}>
+      <Loaded from={quote.error ? quote : { ...quote, data: quote.latest }} what="the next payments" rows={2}>
+        {({ charges, monthly, byHand }) => (
+          <View aria-busy={!quote.data} style={[styles.list, !quote.data && styles.outdated]}>
+            <LeftToPay invoices={byHand} form={form} />
+            <RowCard>
+              {charges.map((charge) => (
+                <Charge key={charge.invoiceId} charge={charge} monthly={monthly} today={today} />
+              ))}
+              {charges.length === 0 && (
+                <Row
+                  icon="flag-outline"
+                  tone="soft"
+                  title="No more payments"
+                  detail="Your lease ends before this day has more rent to pay."
+                />
+              )}
+            </RowCard>
+          </View>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 10 },
+  outdated: { opacity: 0.4 },
+  parts: { marginTop: -10, marginBottom: 10, textAlign: 'right' },
+});

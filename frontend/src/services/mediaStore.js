@@ -37,11 +37,16 @@ export async function uploadMedia(key, onProgress) {
   return adapters.mediaStore.put({ ...readFileKey(key), uri }, { onProgress }).catch(asRefusal);
 }
 
-async function download(key) {
-  const uri = await saveFile(key, await adapters.mediaStore.url(key).catch(asRefusal));
+async function saveAndTell(key, link) {
+  const uri = await saveFile(key, link);
   listeners.forEach((listener) => listener(key));
   return uri;
 }
+
+const download = async (key) => saveAndTell(key, await adapters.mediaStore.url(key).catch(asRefusal));
+
+/** Keeps a file that the app has made itself, in place of any earlier one under `key`. */
+export const replaceSavedCopy = (key, uri) => removeSavedFile(key).then(() => saveAndTell(key, uri));
 
 /** The address of the device's copy. It is fetched the first time, and then stays. */
 export async function openMedia(key) {
@@ -55,7 +60,7 @@ export async function openMedia(key) {
   return downloads.get(key);
 }
 
-/** Hears the key of each file that has been fetched. Returns the way to stop. */
+/** Hears the key of each file that has been fetched or made. Returns the way to stop. */
 export function onMediaSaved(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);

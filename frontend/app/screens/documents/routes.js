@@ -1,1 +1,5 @@
-export default {};
+export default {
+  Document: { path: 'document/:documentId' },
+  UploadDocument: { path: 'upload' },
+  YearSummary: { path: 'year-summary/:year' },
+};

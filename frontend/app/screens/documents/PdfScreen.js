@@ -1,0 +1,56 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button, EmptyState, ErrorState, ProgressBar, ScreenFrame } from '../../../src/components';
+import { PdfViewer } from '../../../src/components/pdf/PdfViewer';
+import { OfflineNotice } from '../../../src/components/shell/OfflineNotice';
+import { SPACE } from '../../../src/config/theme';
+import { useColor } from '../../../src/context/theme';
+import { useFileExport } from '../../../src/hooks/documents/useFileExport';
+import { useOnline } from '../../../src/hooks/useOnline';
+
+function Actions({ file }) {
+  const { download, share, busy } = useFileExport(() => file);
+  const both = { disabled: !file || busy, style: styles.action };
+  return (
+    <View style={styles.actions}>
+      <Button kind="outline" label="Save" icon="download-outline" onPress={download} {...both} />
+      <Button label="Share" icon="share-outline" onPress={share} {...both} />
+    </View>
+  );
+}
+
+function Body({ file: { data, error, retry, progress }, title }) {
+  const color = useColor('brand');
+  if (data) return <PdfViewer key={data.uri} uri={data.uri} label={title} />;
+  if (error) return <ErrorState what="this document" error={error} onRetry={retry} />;
+  return (
+    <EmptyState icon="document-text-outline" title="Getting your document">
+      {progress === undefined ? (
+        <ActivityIndicator aria-label="Loading the document" color={color} />
+      ) : (
+        <ProgressBar label="Making the PDF" fraction={progress} />
+      )}
+    </EmptyState>
+  );
+}
+
+/** A screen that shows one PDF, with Save and Share. A `drawn` one warns when its figures may be old. */
+export function PdfScreen({ file, drawn, children, ...bar }) {
+  const online = useOnline();
+  return (
+    <ScreenFrame {...bar} footer={!file.error && <Actions file={file.data} />}>
+      {drawn && !online && (
+        <View style={styles.notice}>
+          <OfflineNotice />
+        </View>
+      )}
+      <Body file={file} title={bar.title} />
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACE.gap },
+  actions: { flexDirection: 'row', gap: SPACE.gap },
+  action: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import { readFile } from 'node:fs/promises';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
+
+export const openDocuments = (page) => page.getByRole('tab', { name: 'Documents' }).click();
+
+/** Taps `control`, and answers the file picker that it opens. */
+export async function pickFile(control, name, bytes) {
+  const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
+  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
+}
+
+/** Taps `control`, and gives the file that it downloads. */
+export async function downloadFrom(control) {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+/** The text that the viewer has drawn on one page. */
+export const drawnPage = (page, number = 1) => page.locator(`.page[data-page-number="${number}"] .textLayer`);

@@ -10,9 +10,12 @@ describe('a file key', () => {
     expect(readFileKey(toFileKey(parts))).toEqual(parts);
   });
 
-  test.each(['../u/f.pdf', 'l/../f.pdf', 'l/u/f.exe', 'l/u/x/f.pdf', 'l/u/f.pdf\n', '', null])('is not %j', (key) => {
-    expect(readFileKey(key)).toBeNull();
-  });
+  test.each(['../u/f.pdf', 'l/../f.pdf', 'l/u/f.exe', 'l/u/x/f.pdf', 'l/u/f.pdf\n', '', null])(
+    'is not %j',
+    (key) => {
+      expect(readFileKey(key)).toBeNull();
+    },
+  );
 });
 
 describe('a picked file', () => {
@@ -35,11 +38,16 @@ describe('a picked file', () => {
 });
 
 describe('search', () => {
-  const document = { searchTerms: searchTermsOf(['Renter’s authorization 租赁合同', 'Café & Söhne <A/B> · Unit 2B']) };
+  const document = {
+    searchTerms: searchTermsOf(['Renter’s authorization 租赁合同', 'Café & Söhne <A/B> · Unit 2B']),
+  };
 
-  test.each(['CAFE', ' söh  2b ', "renter's", 'renters', 'authorization', '合同', 'a/b', '&'])('finds by %j', (typed) => {
-    expect(hasEveryTerm(document, typedTerms(typed))).toBe(true);
-  });
+  test.each(['CAFE', ' söh  2b ', "renter's", 'renters', 'authorization', '合同', 'a/b', '&'])(
+    'finds by %j',
+    (typed) => {
+      expect(hasEveryTerm(document, typedTerms(typed))).toBe(true);
+    },
+  );
 
   test.each(['cafe 3b', 'cafes', 'valueOf'])('does not find by %j', (typed) => {
     expect(hasEveryTerm(document, typedTerms(typed))).toBe(false);

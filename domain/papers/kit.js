@@ -28,13 +28,13 @@ export function figure({ label, cents, status, note }) {
   return grid([1, 1], [{ cells: [amount, state], fill: INKS.wash }], { padX: 14, padY: 12 });
 }
 
-/** People and places side by side, each `{ label, lines }`. */
+/** People and places side by side, each `{ label, lines, share }`. */
 export function parties(list) {
   const cells = list.map(({ label, lines: [first, ...rest] }) =>
     cell([line('label', label), line('strong', first), ...rest.map((text) => line('caption', text))]),
   );
   return grid(
-    cells.map(() => 1),
+    list.map(({ share = 1 }) => share),
     [{ cells }],
     { padX: 6 },
   );

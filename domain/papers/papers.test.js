@@ -1,20 +1,29 @@
 import { describe, expect, test } from 'vitest';
 import { paperPages } from '../../test/support/pdfText.js';
-import { AWKWARD_NAME, expectWholeTable, lease, numberedPayments, PAPERS, payment } from '../../test/support/samplePapers.js';
+import {
+  AWKWARD_NAME,
+  expectWholeTable,
+  lease,
+  numberedPayments,
+  PAPERS,
+  payment,
+} from '../../test/support/samplePapers.js';
 import { paper, paragraph } from './kit.js';
 import { fontHolds } from './printing/toPdfmake.js';
 import { reachesBackThrough } from './yearOfPayments.js';
 
 const textOf = async (printed) => (await paperPages(printed)).join(' ');
 
-test.each(Object.keys(PAPERS))('a %s prints an awkward name as typed, on one page', async (kind) => {
+test.each(Object.keys(PAPERS))('the %s prints an awkward name as typed, on one page', async (kind) => {
   expect(await paperPages(PAPERS[kind]())).toEqual([expect.stringContaining(AWKWARD_NAME)]);
 });
 
 describe('a receipt', () => {
   test('adds up, and gives the time at the property', async () => {
     const text = await textOf(PAPERS.receipt({ amountCents: 200000, feeCents: 5830 }));
-    expect(text).toContain('February rent $1,500.00 Credit toward future rent $500.00 Processing fee $58.30 Total $2,058.30');
+    expect(text).toContain(
+      'February rent $1,500.00 Credit toward future rent $500.00 Processing fee $58.30 Total $2,058.30',
+    );
     expect(text).toContain('Total $2,058.30 Paid');
     expect(text).toContain('Fri, Jan 29, 2027 at 9:41 AM, New York time');
   });
@@ -23,7 +32,7 @@ describe('a receipt', () => {
     [{ status: 'pending', settledAt: null }, 'Pending This is not proof of payment yet.'],
     [{ status: 'processing', settledAt: null }, 'Processing This is not proof of payment yet.'],
     [{ status: 'failed', settledAt: null }, 'Failed No money or fee was taken.'],
-    [{ status: 'failed' }, 'Returned The bank took this payment back.'],
+    [{ status: 'failed', failure: { returned: true } }, 'Returned The bank took this payment back.'],
     [{ refundedCents: 50000 }, 'Refunded $500.00'],
     [{ status: 'refunded', refundedCents: 150000 }, 'Refunded $1,500.00'],
   ])('never says paid for %j', async (changes, words) => {
@@ -32,11 +41,18 @@ describe('a receipt', () => {
     expect(text).not.toMatch(/paid/i);
   });
 
-  test('is one page at every limit', async () => {
+  test('is one page with the longest names', async () => {
     const long = 'W'.repeat(80);
     const longest = { ...lease, names: { rosa: long, maya: long }, addressText: 'W'.repeat(200) };
     const changes = { propertyName: long, unitLabel: long, amountCents: 25_000_000 };
     expect(await paperPages(PAPERS.receipt(changes, longest))).toHaveLength(1);
+  });
+
+  test('is one page for two years of arrears', async () => {
+    const allocations = Array(24).fill({ label: 'Rent', cents: 150000 });
+    expect(await paperPages(PAPERS.receipt({ allocations, amountCents: 24 * 150000 }))).toEqual([
+      expect.stringContaining('19 more charges $28,500.00 Processing fee $43.80 Total $36,043.80'),
+    ]);
   });
 
   test('needs no lease', async () => {
@@ -48,7 +64,9 @@ describe('an invoice', () => {
   test('lists what was paid, and does not count what is on its way', async () => {
     const openInvoices = [{ id: 'lease_2027-02', inFlightCents: 50000 }];
     const text = await textOf(PAPERS.invoice({}, { ...lease, openInvoices }));
-    expect(text).toContain('February rent $1,500.00 Payment · Jan 29, 2027 · DS-4HW9-T2MC −$1,000.00 Balance due $500.00');
+    expect(text).toContain(
+      'February rent $1,500.00 Payment · Jan 29, 2027 · DS-4HW9-T2MC −$1,000.00 Balance due $500.00',
+    );
     expect(text).toContain('$500.00 is on its way');
   });
 
@@ -99,7 +117,9 @@ describe('the browser’s font', () => {
     const all = Array.from({ length: 0x2300 }, (_, code) => String.fromCharCode(code));
     const trusted = all.filter((character) => fontHolds(character) && !/[\s\xAD]/.test(character));
     const text = await print(trusted.join(' '));
-    expect(trusted.filter((character) => !text.normalize('NFKC').includes(character.normalize('NFKC').trim()))).toEqual([]);
+    expect(
+      trusted.filter((character) => !text.normalize('NFKC').includes(character.normalize('NFKC').trim())),
+    ).toEqual([]);
   });
 
   test.each(['王秀英', 'محمد', 'Loft 🏠'])('leaves %s to be drawn as a picture', async (name) => {

@@ -2,9 +2,12 @@ import { formatMoment } from '../calendar/format.js';
 import { nameOf } from '../messages/people.js';
 import { sumOf } from '../money/arithmetic.js';
 import { formatMoney } from '../money/format.js';
-import { totalCents } from '../payments/amounts.js';
+import { creditOf, totalCents } from '../payments/amounts.js';
 import { amounts, facts, figure, footnote, momentIn, paper, parties } from './kit.js';
 import { landlordParty, rentalParty } from './leaseParties.js';
+
+/** With more lines than this a receipt could pass one page. */
+const MOST_CHARGES = 6;
 
 const NOT_YET = 'This is not proof of payment yet.';
 
@@ -19,18 +22,21 @@ const STANDINGS = {
   returned: { label: 'Returned', tone: 'bad', note: 'The bank took this payment back.' },
 };
 
-function standingOf({ status, settledAt, refundedCents }) {
-  if (status === 'failed' && settledAt) return STANDINGS.returned;
+function standingOf({ status, failure, refundedCents }) {
+  if (failure?.returned) return STANDINGS.returned;
   return status === 'succeeded' && refundedCents > 0 ? STANDINGS.partlyRefunded : STANDINGS[status];
 }
 
-function chargesOf({ allocations, amountCents, feeCents }) {
-  const aheadCents = amountCents - sumOf(allocations, ({ cents }) => cents);
-  return [
-    ...allocations.map(({ label, cents }) => [label, cents]),
-    ...(aheadCents > 0 ? [['Credit toward future rent', aheadCents]] : []),
-    ['Processing fee', feeCents],
+function chargesOf(payment) {
+  const { allocations, feeCents } = payment;
+  const listed = allocations.length > MOST_CHARGES ? allocations.slice(0, MOST_CHARGES - 1) : allocations;
+  const rest = allocations.slice(listed.length);
+  const paidFor = [
+    ...listed.map(({ label, cents }) => [label, cents]),
+    [`${rest.length} more charges`, sumOf(rest, ({ cents }) => cents)],
+    ['Credit toward future rent', creditOf(payment)],
   ];
+  return [...paidFor.filter(([, cents]) => cents > 0), ['Processing fee', feeCents]];
 }
 
 /** `lease` adds the names and the address. A tenant who has left it still gets their receipts. */

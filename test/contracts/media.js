@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { toFileKey } from '@doorsill/domain/documents/fileKeys.js';
 import { expect, test } from 'vitest';
 
-const newKey = () => toFileKey({ leaseId: randomUUID(), uploaderId: 'rosa', fileId: randomUUID(), type: 'pdf' });
+const newKey = () =>
+  toFileKey({ leaseId: randomUUID(), uploaderId: 'rosa', fileId: randomUUID(), type: 'pdf' });
 
 /** The server's side of the file store. `open()` gives `{ media, upload(key, bytes) }`. */
 export function mediaContract(open) {

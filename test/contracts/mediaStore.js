@@ -3,17 +3,21 @@ import { toFileKey } from '@doorsill/domain/documents/fileKeys.js';
 import { LIMITS } from '@doorsill/domain/limits.js';
 import { expect, test } from '@playwright/test';
 
-const REFUSED = { refusal: expect.stringMatching(/^(not_found|forbidden|signed_out|second_factor|invalid)$/) };
+const REFUSED = {
+  refusal: expect.stringMatching(/^(not_found|forbidden|signed_out|second_factor|invalid)$/),
+};
 
 const put = (device, file, content, sizeBytes = content.length) =>
   device.evaluate(
     ([details, text, size]) => {
       let progress;
       const uri = URL.createObjectURL(new Blob([text, new Uint8Array(size - text.length)]));
-      return window.mediaStore.put({ ...details, uri }, { onProgress: (fraction) => (progress = fraction) }).then(
-        (key) => ({ key, progress }),
-        (error) => ({ refusal: error.reason }),
-      );
+      return window.mediaStore
+        .put({ ...details, uri }, { onProgress: (fraction) => (progress = fraction) })
+        .then(
+          (key) => ({ key, progress }),
+          (error) => ({ refusal: error.reason }),
+        );
     },
     [file, content, sizeBytes],
   );

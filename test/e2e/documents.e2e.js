@@ -13,7 +13,8 @@ import { AWKWARD_NAME, expectWholeTable, numberedPayments, PAPERS } from '../sup
 const giveShareSheet = (page) =>
   page.evaluate(() => {
     navigator.canShare = () => true;
-    navigator.share = async ({ files: [{ name, type, size }] }) => void (window.shared = { name, type, size });
+    navigator.share = async ({ files: [{ name, type, size }] }) =>
+      void (window.shared = { name, type, size });
   });
 
 const savedFileCount = (page) =>
@@ -23,7 +24,10 @@ const savedFileCount = (page) =>
     return result(database.transaction('files').objectStore('files').count());
   });
 
-test('acceptance 10: the tenant opens and shares the lease that the landlord uploaded', async ({ world, openApp }) => {
+test('acceptance 10: the tenant opens and shares the lease that the landlord uploaded', async ({
+  world,
+  openApp,
+}) => {
   const { landlord, tenant } = await givenLease(world, { name: AWKWARD_NAME });
   const [rosa, maya] = await Promise.all([openApp(landlord), openApp(tenant)]);
   const lease = await makePdf({ pages: 30 });
@@ -49,13 +53,17 @@ test('acceptance 10: the tenant opens and shares the lease that the landlord upl
   expect(await downloadFrom(button(maya, 'Share'))).toEqual({ name, bytes: lease });
   await giveShareSheet(maya);
   await button(maya, 'Share').click();
-  await expect.poll(() => maya.evaluate(() => window.shared)).toEqual({ name, type: 'application/pdf', size: lease.length });
+  await expect
+    .poll(() => maya.evaluate(() => window.shared))
+    .toEqual({ name, type: 'application/pdf', size: lease.length });
 
   const widthOfPage = async () => (await drawnPage(maya).locator('..').boundingBox()).width;
   const fitted = await widthOfPage();
   await button(maya, 'Zoom in').click();
   await expect.poll(widthOfPage).toBeGreaterThan(fitted * 1.4);
-  await maya.getByRole('document', { name: 'Signed lease' }).evaluate((pages) => pages.scrollTo(0, pages.scrollHeight));
+  await maya
+    .getByRole('document', { name: 'Signed lease' })
+    .evaluate((pages) => pages.scrollTo(0, pages.scrollHeight));
   await expect(drawnPage(maya, 30)).toContainText('Section 30');
   await expect(shown(maya, 'Page 30 of 30')).toBeVisible();
 
@@ -73,16 +81,25 @@ test('acceptance 10: the tenant opens and shares the lease that the landlord upl
   await expect(shown(maya, 'This is no longer available.')).toBeVisible();
 });
 
-test('documents work after going offline and reloading, and leave with a sign-out', async ({ world, openApp }) => {
+test('documents work after going offline and reloading, and leave with a sign-out', async ({
+  world,
+  openApp,
+}) => {
   await world.services.clock.runFrom('2027-01-15T15:00:00Z');
   const tenant = await world.signUp({ role: 'tenant', displayName: '王秀英' });
   const { landlord, leaseId } = await givenLease(world, { tenant, name: AWKWARD_NAME });
   await givenDocument(world, landlord, { leaseId });
   await givenDocument(world, landlord, { leaseId, kind: 'other', title: 'House rules' });
-  await givenPaid(world, tenant, { leaseId, methodId: await givenMethod(world, tenant, 'card'), amountCents: 100000 });
+  await givenPaid(world, tenant, {
+    leaseId,
+    methodId: await givenMethod(world, tenant, 'card'),
+    amountCents: 100000,
+  });
   const page = await openApp(tenant);
   await expect.poll(() => savedFileCount(page)).toBe(1);
-  await page.waitForFunction(() => ['House rules', 'invoice_', 'sourceIds'].every((word) => JSON.stringify(localStorage).includes(word)));
+  await page.waitForFunction(() =>
+    ['House rules', 'invoice_', 'sourceIds'].every((word) => JSON.stringify(localStorage).includes(word)),
+  );
 
   await goOffline(page);
   await page.reload();
@@ -119,14 +136,27 @@ test('documents work after going offline and reloading, and leave with a sign-ou
   await expect.poll(() => savedFileCount(page)).toBe(0);
 });
 
-test('search and filters reach every page, and locked and damaged files explain themselves', async ({ world, openApp }) => {
+test('search and filters reach every page, and locked and damaged files explain themselves', async ({
+  world,
+  openApp,
+}) => {
   await world.services.clock.runFrom('2025-01-15T15:00:00Z');
   const { landlord, leaseId } = await givenLease(world);
   await world.services.clock.runFrom('2027-01-15T15:00:00Z');
   await world.passTime();
   await givenLease(world, { landlord, name: 'Mill Storage' });
-  await givenDocument(world, landlord, { leaseId, kind: 'other', title: 'Policy', bytes: await lockedPdf('sesame') });
-  await givenDocument(world, landlord, { leaseId, kind: 'other', title: 'Torn', bytes: '%PDF-1.7 and no more' });
+  await givenDocument(world, landlord, {
+    leaseId,
+    kind: 'other',
+    title: 'Policy',
+    bytes: await lockedPdf('sesame'),
+  });
+  await givenDocument(world, landlord, {
+    leaseId,
+    kind: 'other',
+    title: 'Torn',
+    bytes: '%PDF-1.7 and no more',
+  });
   const page = await openApp(landlord);
   const invoices = button(page, /^[A-Z][a-z]+ 20\d\d/);
   await openDocuments(page);

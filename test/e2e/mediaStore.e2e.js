@@ -6,11 +6,14 @@ import { mediaStoreContract } from '../contracts/mediaStore.js';
 import { test } from '../support/browser.js';
 
 async function passwordToken({ email, password }) {
-  const response = await fetch(`${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ email, password, returnSecureToken: true }),
-  });
+  const response = await fetch(
+    `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator`,
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ email, password, returnSecureToken: true }),
+    },
+  );
   return (await response.json()).idToken;
 }
 
@@ -46,6 +49,8 @@ test('the local MediaStore keeps the contract', async ({ world, openApp }) => {
   await world.db.doc(`leases/${leaseId}`).update({ memberIds: [landlord.uid, tenant.uid, withoutCode.uid] });
   await world.db.doc(`users/${withoutCode.uid}`).update({ twoFactorKey: 'a-key-that-a-password-lacks' });
 
-  const [uploader, reader, ...outsiders] = await Promise.all([landlord, tenant, stranger, withoutCode].map(withDevice));
+  const [uploader, reader, ...outsiders] = await Promise.all(
+    [landlord, tenant, stranger, withoutCode].map(withDevice),
+  );
   await mediaStoreContract({ leaseId, uploader, reader, outsiders });
 });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true });
 
 export const openDocuments = (page) => page.getByRole('tab', { name: 'Documents' }).click();
 

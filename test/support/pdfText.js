@@ -19,7 +19,8 @@ pdfMake.setUrlAccessPolicy(() => false);
 pdfMake.setLocalAccessPolicy((path) => path.endsWith('.ttf'));
 
 /** The bytes that a browser prints for a paper. A line that it would draw as a picture reads `[picture]`. */
-export const printInNode = (paper, extras) => pdfMake.createPdf({ ...toPdfmake(paper, () => '[picture]'), ...extras }).getBuffer();
+export const printInNode = (paper, extras) =>
+  pdfMake.createPdf({ ...toPdfmake(paper, () => '[picture]'), ...extras }).getBuffer();
 
 /** The text of each page of a PDF, with single spaces. */
 export async function pdfPages(bytes) {

@@ -70,8 +70,10 @@ export const numberedPayments = (count) =>
 
 /** Each kind of paper from plain records. `changes` alters the main record, or gives a year's payments. */
 export const PAPERS = {
-  receipt: (changes, itsLease = lease) => receiptPaper({ payment: { ...payment, ...changes }, lease: itsLease, today }),
-  invoice: (changes, itsLease = lease) => invoicePaper({ invoice: { ...invoice, ...changes }, lease: itsLease, today }),
+  receipt: (changes, itsLease = lease) =>
+    receiptPaper({ payment: { ...payment, ...changes }, lease: itsLease, today }),
+  invoice: (changes, itsLease = lease) =>
+    invoicePaper({ invoice: { ...invoice, ...changes }, lease: itsLease, today }),
   authorization: () => authorizationPaper({ source: agreement, lease, today }),
   year: (payments = [payment]) =>
     yearOfPaymentsPaper({ year: '2027', payments, leases: [lease], tenantName: 'Maya Okafor', today }),

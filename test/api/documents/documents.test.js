@@ -7,7 +7,8 @@ import { openWorld } from '../../support/openWorld.js';
 async function openLease() {
   const world = openWorld();
   const scene = await givenLease(world);
-  const toldOf = async (person, kind) => (await world.list('notices', { userId: person.uid, kind })).map(({ body }) => body);
+  const toldOf = async (person, kind) =>
+    (await world.list('notices', { userId: person.uid, kind })).map(({ body }) => body);
   const keyInForce = async () => (await world.read(`leases/${scene.leaseId}`)).leasePdfKey;
   return { world, toldOf, keyInForce, ...scene };
 }
@@ -25,7 +26,12 @@ test('each invoice is filed as it is issued', async () => {
   await world.passTime();
 
   expect(await world.list('documents', { leaseId })).toMatchObject([
-    { title: 'February 2027', group: 'invoice', scopeId: leaseId, searchTerms: { feb: true, rent: true, '2b': true } },
+    {
+      title: 'February 2027',
+      group: 'invoice',
+      scopeId: leaseId,
+      searchTerms: { feb: true, rent: true, '2b': true },
+    },
     { title: 'March 2027', source: { type: 'invoice', invoiceId: `${leaseId}_2027-03` } },
   ]);
 });
@@ -41,7 +47,9 @@ test('an upload that is sent three times is listed and announced once', async ()
   expect(await world.list('documents', { kind: 'other' })).toMatchObject([
     { title: 'Insurance', fileKey, sizeBytes: 8, uploaderId: tenant.uid },
   ]);
-  expect(await toldOf(landlord, 'documentAdded')).toEqual(['Maya Okafor added “Insurance” for Alder Court · Unit 2B.']);
+  expect(await toldOf(landlord, 'documentAdded')).toEqual([
+    'Maya Okafor added “Insurance” for Alder Court · Unit 2B.',
+  ]);
   expect(await toldOf(tenant, 'documentAdded')).toEqual([]);
 });
 
@@ -58,7 +66,9 @@ test('a replaced lease stays readable, and is back in force if its replacement i
   await landlord.call('documents.remove', second);
 
   expect(await keyInForce()).toBe(first.fileKey);
-  expect(await world.list('documents', { kind: 'lease' })).toMatchObject([{ id: first.documentId, inForce: true }]);
+  expect(await world.list('documents', { kind: 'lease' })).toMatchObject([
+    { id: first.documentId, inForce: true },
+  ]);
   expect(await world.services.media.describe(second.fileKey)).toBeNull();
   expect(await toldOf(tenant, 'leasePdfRemoved')).toHaveLength(1);
 });
@@ -90,7 +100,9 @@ test('a new name is what search finds, and an invoice can’t be edited', async 
 
   const { searchTerms } = await world.read(`documents/${documentId}`);
   expect([searchTerms.rules, searchTerms.alder, searchTerms.scan]).toEqual([true, true, undefined]);
-  await expect(landlord.call('documents.remove', { documentId: `invoice_${leaseId}_2027-02` })).rejects.toMatchObject({
+  await expect(
+    landlord.call('documents.remove', { documentId: `invoice_${leaseId}_2027-02` }),
+  ).rejects.toMatchObject({
     reason: 'not_found',
   });
 });

@@ -14,7 +14,10 @@ export function PdfViewer({ uri, label }) {
   const [problem, setProblem] = useState(null);
   const [position, setPosition] = useState(null);
   const [zoom, setZoom] = useState(MIN_ZOOM);
-  const notePage = useCallback((page, pageCount) => setPosition((before) => ({ page: page ?? before?.page ?? 1, pageCount })), []);
+  const notePage = useCallback(
+    (page, pageCount) => setPosition((before) => ({ page: page ?? before?.page ?? 1, pageCount })),
+    [],
+  );
 
   function tryPassword(typed) {
     setPassword(typed);

@@ -4,6 +4,7 @@ import { useSetup } from '../../../src/hooks/landlord/useSetup';
 import { usePortfolioSize } from '../../../src/hooks/properties/useProperties';
 import { PushPrompt } from '../notices/PushPrompt';
 import { PayoutNotice } from '../payments/PayoutNotice';
+import { OpenRequests } from '../repairs/OpenRequests';
 import { Checklist } from './Checklist';
 import { LateLeases } from './LateLeases';
 import { MonthBlock } from './MonthBlock';
@@ -18,6 +19,7 @@ function Overview({ books, setup }) {
       {!setup.hasTenant && <Checklist setup={setup} />}
       <PushPrompt hasLease />
       <LateLeases books={books} />
+      <OpenRequests />
       <RentChart books={books} />
     </>
   );

@@ -28,7 +28,7 @@ function usePaced(value) {
  */
 export function useBooks() {
   const landlordId = useUid();
-  const lastPosted = useRecords(lastPostedLease(landlordId));
+  const lastPosted = useRecords(lastPostedLease({ landlordId }));
   const { id, postedAt, entryCount, inFlightCents } = lastPosted.data?.[0] ?? {};
   const revision = usePaced([id, postedAt, entryCount, inFlightCents].join());
   return { landlordId, month: monthOf(useToday()), revision, lastPosted };

@@ -9,6 +9,7 @@ const WHY_CLOSED = {
   not_started: 'Your landlord hasn’t set up payouts yet, so rent can’t reach them through Doorsill.',
   in_review: 'The payment processor is still checking your landlord’s payout details.',
   restricted: 'Your landlord’s payouts are paused until they update their details.',
+  closed: 'Your landlord has closed their Doorsill account.',
 };
 
 export const payoutAccountPath = (landlordId) => `payoutAccounts/${landlordId}`;
@@ -17,6 +18,7 @@ export const payoutAccountPath = (landlordId) => `payoutAccounts/${landlordId}`;
 export const syncPayoutAccount = (context, landlordId) =>
   atomically(context, async (work) => {
     const stored = await work.get(payoutAccountPath(landlordId));
+    if (stored?.status === 'closed') return stored;
     const { id: processorAccountId, status } = await context.processor.openPayoutAccount(landlordId);
     const account = { processorAccountId, status };
     if (stored?.status === status) return account;

@@ -40,7 +40,7 @@ function PayoutsClosed({ form: { fees, lease } }) {
       icon="hourglass-outline"
       tone="waiting"
       title="Paying isn’t open right now"
-      message={`${fees.error.message} Ask them how to pay meanwhile.`}
+      message={`${fees.error.message} Ask them how to pay.`}
       action={{ label: 'Message your landlord', onPress: () => navigate('Thread', { leaseId: lease.id }) }}
     >
       <Button kind="plain" label="Check again" onPress={fees.retry} />

@@ -95,3 +95,5 @@ export function PaymentMethodsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 } });

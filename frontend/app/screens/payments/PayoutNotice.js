@@ -7,9 +7,10 @@ import { PAYOUT_STATES } from './payoutStates';
 export function PayoutNotice() {
   const { navigate } = useNavigation();
   const { data: account } = usePayoutAccount();
-  if (!account || account.status === 'ready') return null;
+  const state = PAYOUT_STATES[account?.status];
+  if (!state || account.status === 'ready') return null;
 
-  const { chip, title, message } = PAYOUT_STATES[account.status];
+  const { chip, title, message } = state;
   const link = { label: 'Open payouts', onPress: () => navigate('Payouts') };
   return <Banner tone={chip.tone} title={`${title}.`} message={message} link={link} />;
 }

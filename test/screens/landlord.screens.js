@@ -2,6 +2,7 @@ import { givenLease } from '../../dev/scenarios/leases.js';
 import { failPayment, givenMethod, givenPaid, pay } from '../../dev/scenarios/payments.js';
 import { givenThreeProperties } from '../../dev/scenarios/plan.js';
 import { givenLandlord, givenProperty } from '../../dev/scenarios/properties.js';
+import { givenRequest } from '../../dev/scenarios/repairs.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
 import { field, fillProperty, pick, subscribe, tap } from '../support/landlord.js';
 import { repeatPayments } from '../support/repeatPayments.js';
@@ -57,6 +58,7 @@ async function givenFebruary(world) {
   await pay(world, ...sent);
   await on('02-04');
   await failPayment(world, transfer);
+  await givenRequest(paid[0][0], { leaseId: paid[0][1].leaseId });
   return landlord;
 }
 

@@ -1,8 +1,8 @@
 import { Fact, RowCard, Section } from '../../../src/components';
 import { FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useProperty } from '../../../src/hooks/properties/useProperties';
 import { useAddUnitsForm } from '../../../src/hooks/properties/useUnits';
-import { SaveScreen } from './SaveScreen';
 import { UnitsField } from './UnitsField';
 
 export function AddUnitsScreen({ route, navigation }) {
@@ -10,7 +10,7 @@ export function AddUnitsScreen({ route, navigation }) {
   const property = useProperty(propertyId).data;
   const form = useAddUnitsForm(propertyId, () => navigation.popTo('Property', { propertyId }));
   return (
-    <SaveScreen title="Add units" subtitle={property?.name} form={form} saveLabel="Save units">
+    <FormScreen title="Add units" subtitle={property?.name} form={form} submit={{ label: 'Save units' }}>
       <FormField form={form} name="units" as={UnitsField} autoFocus onSubmitEditing={form.submit} />
       <Section label="Examples">
         <RowCard>
@@ -20,6 +20,6 @@ export function AddUnitsScreen({ route, navigation }) {
           <Fact label="A range with a name" value="Locker 1–12" />
         </RowCard>
       </Section>
-    </SaveScreen>
+    </FormScreen>
   );
 }

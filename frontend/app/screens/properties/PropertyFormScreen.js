@@ -1,11 +1,11 @@
 import { Banner } from '../../../src/components';
 import { FormField, SelectField, TileField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
+import { WhenLoaded } from '../../../src/components/WhenLoaded';
 import { PROPERTY_TYPES } from '../../../src/config/propertyTypes';
 import { deviceTimeZone, timeZoneOptions } from '../../../src/config/timeZones';
 import { useProperty } from '../../../src/hooks/properties/useProperties';
 import { useEditPropertyForm, useNewPropertyForm } from '../../../src/hooks/properties/usePropertyForm';
-import { RecordScreen } from './RecordScreen';
-import { SaveScreen } from './SaveScreen';
 import { UnitsField } from './UnitsField';
 
 const TYPE_OPTIONS = Object.entries(PROPERTY_TYPES).map(([value, look]) => ({ value, ...look }));
@@ -48,7 +48,7 @@ function PropertyFields({ form, children }) {
 function NewProperty() {
   const { form, startOver } = useNewPropertyForm();
   return (
-    <SaveScreen title="New property" form={form} saveLabel="Save property">
+    <FormScreen title="New property" form={form} submit={{ label: 'Save property' }}>
       {startOver && (
         <Banner
           message="We kept what you entered last time."
@@ -58,16 +58,16 @@ function NewProperty() {
       <PropertyFields form={form}>
         <FormField form={form} name="units" as={UnitsField} />
       </PropertyFields>
-    </SaveScreen>
+    </FormScreen>
   );
 }
 
 function EditProperty({ property }) {
   const form = useEditPropertyForm(property);
   return (
-    <SaveScreen title="Edit property" subtitle={property.name} form={form} saveLabel="Save changes">
+    <FormScreen title="Edit property" subtitle={property.name} form={form} submit={{ label: 'Save changes' }}>
       <PropertyFields form={form} />
-    </SaveScreen>
+    </FormScreen>
   );
 }
 
@@ -76,8 +76,8 @@ export function PropertyFormScreen({ route }) {
   const saved = useProperty(propertyId);
   if (!propertyId) return <NewProperty />;
   return (
-    <RecordScreen title="Edit property" from={saved} what="this property">
+    <WhenLoaded title="Edit property" from={saved} what="this property">
       {(property) => <EditProperty property={property} />}
-    </RecordScreen>
+    </WhenLoaded>
   );
 }

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, FilterChips, ListScreen } from '../../../src/components';
 import { SearchField } from '../../../src/components/form';
+import { WhenLoaded } from '../../../src/components/WhenLoaded';
 import { choose } from '../../../src/context/dialogs';
 import { useBooks } from '../../../src/hooks/landlord/useBooks';
 import { useArchiving } from '../../../src/hooks/properties/useArchiving';
 import { useOccupancy, useProperty, usePropertyList } from '../../../src/hooks/properties/useProperties';
 import { LeaseRow } from './LeaseRow';
 import { PropertySummary } from './PropertySummary';
-import { RecordScreen } from './RecordScreen';
 import { UnitRow } from './UnitRow';
 
 const UNITS_WORTH_A_SEARCH = 12;
@@ -84,8 +84,8 @@ function PropertyRecord({ property }) {
 
 export function PropertyScreen({ route }) {
   return (
-    <RecordScreen title="Property" from={useProperty(route.params.propertyId)} what="this property" block>
+    <WhenLoaded title="Property" from={useProperty(route.params.propertyId)} what="this property" block>
       {(property) => <PropertyRecord key={property.id} property={property} />}
-    </RecordScreen>
+    </WhenLoaded>
   );
 }

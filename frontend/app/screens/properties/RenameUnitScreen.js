@@ -1,15 +1,20 @@
 import { unitName } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
+import { WhenLoaded } from '../../../src/components/WhenLoaded';
 import { useRenameUnitForm, useUnit } from '../../../src/hooks/properties/useUnits';
-import { RecordScreen } from './RecordScreen';
-import { SaveScreen } from './SaveScreen';
 
 function RenameUnit({ unit }) {
   const { popTo } = useNavigation();
   const form = useRenameUnitForm(unit, () => popTo('Property', { propertyId: unit.propertyId }));
   return (
-    <SaveScreen title="Rename unit" subtitle={unitName(unit.label)} form={form} saveLabel="Save name">
+    <FormScreen
+      title="Rename unit"
+      subtitle={unitName(unit.label)}
+      form={form}
+      submit={{ label: 'Save name' }}
+    >
       <FormField
         form={form}
         name="label"
@@ -19,14 +24,14 @@ function RenameUnit({ unit }) {
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-    </SaveScreen>
+    </FormScreen>
   );
 }
 
 export function RenameUnitScreen({ route }) {
   return (
-    <RecordScreen title="Rename unit" from={useUnit(route.params.unitId)} what="this unit" rows={1}>
+    <WhenLoaded title="Rename unit" from={useUnit(route.params.unitId)} what="this unit" rows={1}>
       {(unit) => <RenameUnit unit={unit} />}
-    </RecordScreen>
+    </WhenLoaded>
   );
 }

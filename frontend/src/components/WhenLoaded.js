@@ -1,11 +1,12 @@
-import { Loaded, Screen } from '../../../src/components';
+import { Screen } from './Screen';
+import { Loaded } from './States';
 
 /** For a screen that cannot be drawn without its record: `children(record)` is the whole screen. */
-export function RecordScreen({ title, children, ...loading }) {
+export function WhenLoaded({ title, children, ...loading }) {
   if (loading.from.data) return children(loading.from.data);
   return (
     <Screen title={title}>
-      <Loaded {...loading} from={{ ...loading.from, data: undefined }} />
+      <Loaded {...loading} />
     </Screen>
   );
 }

@@ -8,14 +8,20 @@ const STATUS_BY_REASON = {
   forbidden: 'permission-denied',
   not_found: 'not-found',
   too_many: 'resource-exhausted',
+  server: 'internal',
 };
 
 /** A refusal reaches the caller word for word. Any other error is logged and reveals nothing. */
 export function toHttpsError(error, log) {
-  if (error instanceof Refusal) {
-    const status = STATUS_BY_REASON[error.reason] ?? 'failed-precondition';
-    return new HttpsError(status, error.message, { ...error.details, reason: error.reason });
+  if (!(error instanceof Refusal)) {
+    log.error(error);
+    return toHttpsError(new Refusal('server', 'Something went wrong on our side. Try again.'), log);
   }
-  log.error(error);
-  return new HttpsError('internal', 'Something went wrong on our side. Try again.', { reason: 'server' });
+  const { reason, message, details } = error;
+  // The client SDK appends the HTTP status to an error's message, so the words travel in its details too.
+  return new HttpsError(STATUS_BY_REASON[reason] ?? 'failed-precondition', message, {
+    ...details,
+    reason,
+    message,
+  });
 }

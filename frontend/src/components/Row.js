@@ -58,7 +58,7 @@ export function Fact({ label, value, cents, total, children }) {
       <Text
         variant={total && onNavy ? 'strong' : 'body'}
         tone={total && onNavy ? 'text' : 'soft'}
-        style={styles.shrinks}
+        style={cents === undefined ? styles.shrinks : styles.words}
       >
         {label}
       </Text>
@@ -81,7 +81,7 @@ export function Spread({ style, ...props }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap, paddingVertical: 11 },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 84, gap: 1 },
   trailing: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto', maxWidth: '100%' },
   spread: {
     flexDirection: 'row',

@@ -20,7 +20,7 @@ export function Section({ label, link, children, style }) {
 
 const styles = StyleSheet.create({
   section: { gap: 10 },
-  heading: { minHeight: 24 },
+  heading: { minHeight: 24, alignContent: 'center' },
   label: { flexShrink: 1 },
   link: { marginVertical: -10 },
 });

@@ -8,8 +8,8 @@ export async function call(action, input) {
   const firebase = await loadFirebase();
   try {
     return await firebase.callFunction(callableFor(action), { action, input });
-  } catch ({ message, details }) {
-    if (details?.reason) throw new Refusal(details.reason, message, details);
+  } catch ({ details }) {
+    if (details?.reason) throw new Refusal(details.reason, details.message, details);
     // A link can be up and yet dead. Firestore's reconnection finds out which, and the offline state follows it.
     firebase.reconnect();
     throw noReply();

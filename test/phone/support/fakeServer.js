@@ -67,7 +67,7 @@ export const fakeFirebase = {
     try {
       return await server.actions[action](input);
     } catch ({ message, reason, details }) {
-      throw Object.assign(new Error(message), { details: { ...details, reason } });
+      throw Object.assign(new Error(message), { details: { ...details, reason, message } });
     }
   },
   reconnect: async () => {},

@@ -66,6 +66,12 @@ export async function goOffline(page) {
 
 export const goOnline = (page) => page.context().setOffline(false);
 
+/** Removes the records that the app has saved, and leaves the user signed in. It shows at the next load. */
+export const eraseMirror = (page) =>
+  page.evaluate(() =>
+    Object.keys(localStorage).forEach((key) => key.includes('/records/') && localStorage.removeItem(key)),
+  );
+
 /** Text on the screen in front. Screens behind it stay mounted, so a bare text search can find them too. */
 export const shown = (page, text, options) => page.getByText(text, options).filter({ visible: true });
 

@@ -56,6 +56,12 @@ function InvoiceActions({ invoice, lease, navigate }) {
   const isTenant = lease.tenantIds.includes(useUid());
   return (
     <>
+      <Button
+        kind="outline"
+        icon="document-text-outline"
+        label="Open the PDF"
+        onPress={() => navigate('Document', { documentId: `invoice_${invoice.id}` })}
+      />
       {isTenant && needsPayment(invoice) && (
         <Button
           label={`Pay ${formatMoney(uncoveredCents(invoice))}`}

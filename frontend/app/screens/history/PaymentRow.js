@@ -3,6 +3,7 @@ import { formatMoney } from '@doorsill/domain/money/format.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { Chip, Money, Row, Text } from '../../../src/components';
+import { METHOD_KINDS } from '../../../src/config/methodKinds';
 import { STATUSES } from '../../../src/config/statuses';
 import { useCurrentLease } from '../../../src/hooks/useLease';
 
@@ -19,7 +20,7 @@ export function PaymentRow({ payment, brief }) {
 
   return (
     <Row
-      icon={brief && (payment.methodKind === 'card' ? 'card-outline' : 'business-outline')}
+      icon={brief && METHOD_KINDS[payment.methodKind].icon}
       title={brief ? date : `${date} · ${describeFee(payment)}`}
       detail={`${payment.confirmationNumber}${payment.autopay ? ' · Autopay' : ''}`}
       onPress={() => navigate('Receipt', { paymentId: payment.id })}

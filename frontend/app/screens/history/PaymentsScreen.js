@@ -42,6 +42,10 @@ export function PaymentsScreen({ navigation }) {
         )
       }
       groupOf={yearOf}
+      groupLink={(year) => ({
+        label: 'Year summary',
+        onPress: () => navigation.navigate('YearSummary', { year }),
+      })}
       renderRow={(payment) => <PaymentRow payment={payment} />}
       empty={{ icon: 'card-outline', ...(filter === 'all' ? noneAtAll : noneOfThese) }}
     />

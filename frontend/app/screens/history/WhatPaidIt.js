@@ -25,7 +25,7 @@ export function WhatPaidIt({ invoice, lease }) {
                 ? `${share.label} from ${lease.names[share.payerId]}`
                 : share.label
             }
-            detail={[formatDate(share.date), share.confirmationNumber].filter(Boolean).join(' · ')}
+            detail={[formatDate(share.date), share.confirmationNumber].filter(Boolean).join('\n')}
             trailing={<Money cents={share.cents} />}
             {...receiptLink(share)}
           />

@@ -4,6 +4,9 @@ import { formatMoney } from '@doorsill/domain/money/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Loaded, Row, RowCard, Screen } from '../../../src/components';
 import { useCurrentLease } from '../../../src/hooks/useLease';
+import { AutopayRow } from '../autopay/AutopayRow';
+import { PushPrompt } from '../notices/PushPrompt';
+import { UnconfirmedPayment } from '../payments/UnconfirmedPayment';
 import { BalanceBlock } from './BalanceBlock';
 import { OpenCharges } from './OpenCharges';
 import { RecentPayments } from './RecentPayments';
@@ -28,8 +31,11 @@ function UpcomingRow({ lease }) {
 function LeaseOverview({ lease }) {
   return (
     <>
+      <UnconfirmedPayment lease={lease} />
       <BalanceBlock lease={lease} />
+      <PushPrompt hasLease />
       <RowCard>
+        {lease.status === 'active' && <AutopayRow lease={lease} />}
         <UpcomingRow lease={lease} />
       </RowCard>
       <OpenCharges lease={lease} />

@@ -1,0 +1,55 @@
+import { loadSampleData, LOGINS } from '../../dev/sample/index.js';
+import { givenLease } from '../../dev/scenarios/leases.js';
+import { givenMethod, givenPaid, pay } from '../../dev/scenarios/payments.js';
+import { eraseMirror, expect, goOffline, shown, test } from '../support/browser.js';
+import { capture } from './capture.js';
+
+async function captureWith(page, text, name) {
+  await expect(shown(page, text).first()).toBeVisible();
+  await capture(page, name);
+}
+
+test('a tenant with no lease', async ({ world, openApp }) => {
+  const page = await openApp(await world.signUp({ role: 'tenant', displayName: 'Maya Okafor' }));
+  await captureWith(page, 'No lease yet', 'home/no-lease');
+  await page.getByRole('tab', { name: 'Payments' }).click();
+  await captureWith(page, 'No payments yet', 'history/empty');
+});
+
+test('the sample data', async ({ world, openApp }) => {
+  await world.services.clock.stopAt('2027-01-29T14:41:00Z');
+  await loadSampleData(world);
+  const [rosa, maya, daniel, priya] = LOGINS;
+
+  await captureWith(await openApp(rosa), '3 days late', 'home/landlord');
+  await captureWith(await openApp(daniel), 'Succeeded', 'home/paid-up');
+  await captureWith(await openApp(priya), 'Succeeded', 'home/late');
+
+  const page = await openApp(maya);
+  await captureWith(page, 'Succeeded', 'home/due');
+  await page.getByRole('button', { name: /^February rent/ }).click();
+  await captureWith(page, 'Left to pay', 'history/invoice-open');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Payments' }).click();
+  await captureWith(page, 'All 13', 'history/list');
+
+  await goOffline(page);
+  await captureWith(page, 'You’re offline.', 'history/offline');
+  await page.goto('/');
+  await captureWith(page, 'You’re offline.', 'home/offline');
+  await eraseMirror(page);
+  await page.reload();
+  await captureWith(page, 'We couldn’t load your balance', 'home/error');
+});
+
+test('the largest rent under the longest name', async ({ world, openApp }) => {
+  const name = 'The Residences at Upper Hudson Riverside Commons and Old Mill Conservation Park';
+  const { tenant, leaseId } = await givenLease(world, { name, rentCents: 25_000_000 });
+  const methodId = await givenMethod(world, tenant, 'bank');
+  await givenPaid(world, tenant, { leaseId, methodId, amountCents: 10_000_000 });
+  await pay(world, tenant, { leaseId, methodId, amountCents: 12_500_000 });
+  const page = await openApp(tenant);
+  await captureWith(page, 'Succeeded', 'home/in-flight');
+  await page.getByRole('button', { name: '$150,000.00 left' }).click();
+  await captureWith(page, 'What paid it', 'history/invoice-part-paid');
+});

@@ -16,6 +16,7 @@ export default defineConfig({
       }),
       project('rules', ['test/rules/**/*.test.js']),
       project('api', ['test/api/**/*.test.js']),
+      project('indexes', ['test/indexes/**/*.test.js']),
       project('release', ['test/release/**/*.test.js'], { testTimeout: 600_000, hookTimeout: 900_000 }),
     ],
   },

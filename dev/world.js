@@ -51,7 +51,13 @@ export function createWorld({ services, projectId = PROJECT_ID, log = console })
     if (wasRunning) await services.clock.runFrom(await services.clock.now());
   }
 
-  const matching = (query, [field, value]) => query.where(field, '==', value);
+  /** Firestore gets one filter only, so that looking at the data never calls for an index. */
+  async function list(collection, fields = {}) {
+    const [first, ...others] = Object.entries(fields);
+    const all = firebase.db.collection(collection);
+    const records = await queryRecords(first ? all.where(first[0], '==', first[1]) : all);
+    return records.filter((record) => others.every(([field, value]) => record[field] === value));
+  }
 
   return {
     ...firebase,
@@ -63,8 +69,7 @@ export function createWorld({ services, projectId = PROJECT_ID, log = console })
     passTime,
     travelTo,
     read: (path) => readRecord(firebase, path),
-    list: (collection, fields = {}) =>
-      queryRecords(Object.entries(fields).reduce(matching, firebase.db.collection(collection))),
+    list,
     close: () => Promise.all([firebase.db.terminate(), ...apps.map(deleteApp)]),
   };
 }

@@ -26,6 +26,7 @@ const SUITES = {
   api: { needsStack: true, run: vitest('api') },
   simulate: { needsStack: true, run: (args) => runTool('node', ['test/simulation/run.js', ...args]) },
   e2e: { needsStack: true, run: playwright('e2e') },
+  indexes: { run: vitest('indexes') },
   screens: { needsStack: true, run: playwright('screens') },
   bench: {
     needsStack: true,
@@ -42,6 +43,7 @@ const EVERYTHING = [
   ['api'],
   ['simulate', '--short'],
   ['e2e'],
+  ['indexes'],
 ];
 
 export default async function test(request) {

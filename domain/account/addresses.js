@@ -1,3 +1,5 @@
+import { parsePhoneNumberWithError } from 'libphonenumber-js/min';
+
 /** The field of a user's record that holds each channel's address. */
 export const ADDRESS_FIELDS = { email: 'email', sms: 'phone' };
 
@@ -11,4 +13,10 @@ export const contactOf = (user, channel = user.email ? 'email' : 'sms') => ({
 export function maskAddress({ channel, address }) {
   if (channel === 'sms') return `•••-•••-${address.slice(-4)}`;
   return `${address[0]}•••${address.slice(address.lastIndexOf('@'))}`;
+}
+
+/** "(415) 555-0134", or with its country code outside North America. */
+export function formatPhone(e164) {
+  const phone = parsePhoneNumberWithError(e164);
+  return phone.countryCallingCode === '1' ? phone.formatNational() : phone.formatInternational();
 }

@@ -9,6 +9,7 @@ import { PaletteProvider } from '../src/context/theme';
 import { useLaunch } from '../src/hooks/useLaunch';
 import { loadLaterScreens } from './navigation/laterScreens';
 import { RootNavigator } from './navigation/RootNavigator';
+import { AppLock } from './screens/account/AppLock';
 
 function MissingAdapters({ names }) {
   const message = `The setting DOORSILL_APP_ADAPTERS must name a module that provides: ${names.join(', ')}.`;
@@ -31,14 +32,16 @@ export default function App() {
       <PaletteProvider>
         <StatusBar style="light" />
         <FullPage>
-          <CrashGuard>
-            {missingAdapters.length > 0 ? <MissingAdapters names={missingAdapters} /> : <RootNavigator />}
-            {overlays.map((AdapterOverlay, index) => (
-              <AdapterOverlay key={index} />
-            ))}
-            <DialogHost />
-            <ToastHost />
-          </CrashGuard>
+          <AppLock>
+            <CrashGuard>
+              {missingAdapters.length > 0 ? <MissingAdapters names={missingAdapters} /> : <RootNavigator />}
+              {overlays.map((AdapterOverlay, index) => (
+                <AdapterOverlay key={index} />
+              ))}
+              <DialogHost />
+              <ToastHost />
+            </CrashGuard>
+          </AppLock>
         </FullPage>
       </PaletteProvider>
     </SafeAreaProvider>

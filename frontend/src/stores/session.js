@@ -50,7 +50,11 @@ function followLogin() {
   profileSource = openSource(
     { doc: `users/${uid}` },
     {
-      onData: ({ data }) => (data ? enter(data) : leaveFor('noProfile', uid)),
+      onData({ data }) {
+        if (data) return enter(data);
+        const wasDeleted = profileStore.getState().profile?.id === uid;
+        return wasDeleted ? signOut() : leaveFor('noProfile', uid);
+      },
       onOffline: () => inTurn(() => noteServerAnswering(false)),
       onError(error) {
         if (error.reason === 'not_found') return leaveFor('secondFactor', uid);
@@ -75,12 +79,12 @@ export async function watchLogin() {
   });
 }
 
-/** Keeps the present screen through `task`, whose middle steps leave a login with no profile or an old token. */
-export async function holdSession(task) {
+/** Keeps the present screen through `task(login)`, whose middle steps leave no profile or an old token. */
+export async function changeLogin(task) {
   holds += 1;
   followLogin();
   try {
-    return await task();
+    return await task((await loadFirebase()).login);
   } finally {
     holds -= 1;
     followLogin();
@@ -88,8 +92,8 @@ export async function holdSession(task) {
 }
 
 export const signOut = () =>
-  holdSession(async () => {
-    await (await loadFirebase()).login.signOut();
+  changeLogin(async (login) => {
+    await login.signOut();
     loginUid = null;
     await leaveFor('signedOut', null, eraseAccountData);
   });

@@ -1,32 +1,67 @@
+import { formatPhone } from '@doorsill/domain/account/addresses.js';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Chip, Screen, Text } from '../../../src/components';
+import { Avatar, Banner, Chip, MoneyBlock, RowCard, Screen, Section, Text } from '../../../src/components';
 import { useProfile } from '../../../src/hooks/useSession';
+import { LinkRow } from './LinkRow';
 import { ROLES } from './roles';
 import { RoleSections } from './RoleSections';
 import { SignOutButton } from './SignOutButton';
 
 export function ProfileScreen({ navigation }) {
-  const profile = useProfile();
+  const { displayName, roles, email, phone, deletionRequestedAt } = useProfile();
   return (
     <Screen title="Profile">
-      <Card style={styles.identity}>
-        <Avatar name={profile.displayName} size={72} />
-        <Text variant="title" center>
-          {profile.displayName}
-        </Text>
-        <View style={styles.chips}>
-          {profile.roles.map((role) => (
-            <Chip key={role} label={ROLES[role].title} icon={ROLES[role].icon} />
-          ))}
+      {Boolean(deletionRequestedAt) && (
+        <Banner
+          tone="waiting"
+          title="Your account is waiting to be deleted."
+          link={{ label: 'Review or cancel', onPress: () => navigation.navigate('DeleteAccount') }}
+        />
+      )}
+      <MoneyBlock style={styles.identity}>
+        <Avatar name={displayName} size={64} />
+        <View style={styles.words}>
+          <Text variant="title">{displayName}</Text>
+          <View style={styles.chips}>
+            {roles.map((role) => (
+              <Chip key={role} label={ROLES[role].title} icon={ROLES[role].icon} />
+            ))}
+          </View>
         </View>
-      </Card>
-      <RoleSections navigation={navigation} />
+      </MoneyBlock>
+      <RowCard>
+        <LinkRow
+          to="Settings"
+          icon="settings-outline"
+          title="Settings"
+          detail="Security, payments and notifications"
+        />
+      </RowCard>
+      <RoleSections />
+      <Section label="Your details">
+        <RowCard>
+          <LinkRow to="Name" icon="person-outline" title="Name" detail={displayName} lines={1} />
+          <LinkRow
+            to={email ? undefined : 'Email'}
+            icon="mail-outline"
+            title="Email"
+            detail={email ?? 'Not added'}
+          />
+          <LinkRow
+            to="Phone"
+            icon="call-outline"
+            title="Mobile number"
+            detail={phone ? formatPhone(phone) : 'Not added'}
+          />
+        </RowCard>
+      </Section>
       <SignOutButton />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: 8 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  words: { flex: 1, gap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,8 +1,9 @@
 import { RadioRow, Row, RowCard, Section } from '../../../src/components';
 import { useRoles } from '../../../src/hooks/account/useRoles';
+import { LinkRow } from './LinkRow';
 import { ROLES } from './roles';
 
-export function RoleSections({ navigation }) {
+export function RoleSections() {
   const { held, inView, view, addLandlord, adding } = useRoles();
   return (
     <>
@@ -17,11 +18,11 @@ export function RoleSections({ navigation }) {
       )}
       <Section label="Renting">
         <RowCard>
-          <Row
+          <LinkRow
+            to="JoinLease"
             icon="enter-outline"
             title="Join a lease"
             detail="Enter the code from a landlord’s invite"
-            onPress={() => navigation.navigate('JoinLease')}
           />
           {!held.includes('landlord') && (
             <Row {...ROLES.landlord} title="Become a landlord" disabled={adding} onPress={addLandlord} />

@@ -1,31 +1,45 @@
-import { Banner, Button, Screen } from '../../../src/components';
-import { useSignInForm } from '../../../src/hooks/account/useSignInForm';
+import { Row, RowCard } from '../../../src/components';
+import { useSignInForm } from '../../../src/hooks/account/useSignIn';
 import { Alternative } from './Alternative';
 import { EmailField, PasswordField } from './fields';
-import { Heading } from './Heading';
+import { ForgotLink } from './ForgotLink';
+import { FormScreen } from './FormScreen';
 
-export function SignInScreen({ navigation }) {
+const HEADING = { title: 'Welcome back', text: 'Pay or collect rent, with the fee shown first.' };
+
+export function SignInScreen({ navigation: { navigate, canGoBack } }) {
   const form = useSignInForm();
   return (
-    <Screen
-      title="Doorsill"
-      onBack={navigation.canGoBack() ? undefined : null}
-      offlineNote="Signing in needs a connection."
-      footer={
-        <>
-          <Button label="Sign in" busy={form.busy} onPress={form.submit} />
-          <Alternative
-            question="New to Doorsill?"
-            label="Create an account"
-            onPress={() => navigation.navigate('SignUp')}
-          />
-        </>
+    <FormScreen
+      form={form}
+      heading={HEADING}
+      submitLabel="Sign in"
+      onBack={canGoBack() ? undefined : null}
+      beneath={
+        <Alternative
+          question="New to Doorsill?"
+          label="Create an account"
+          onPress={() => navigate('SignUp')}
+        />
       }
     >
-      <Heading title="Welcome back">Pay or collect rent, with the exact fee shown first.</Heading>
-      <Banner tone="bad" message={form.problem} />
       <EmailField form={form} next="password" />
       <PasswordField form={form} />
-    </Screen>
+      <ForgotLink />
+      <RowCard>
+        <Row
+          icon="keypad-outline"
+          title="Use a one-time code"
+          detail="If you signed up without a password"
+          onPress={() => navigate('CodeSignIn')}
+        />
+        <Row
+          icon="enter-outline"
+          title="I have an invite"
+          detail="Enter the code from your landlord"
+          onPress={() => navigate('JoinLease')}
+        />
+      </RowCard>
+    </FormScreen>
   );
 }

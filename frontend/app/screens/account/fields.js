@@ -5,14 +5,12 @@ import { FormField, TileField } from '../../../src/components/form';
 import { useFieldStyles } from '../../../src/components/form/FieldFrame';
 import { ROLES } from './roles';
 
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
-
 /** The keyboard's return key moves to the field named `next`, or sends the form from its last field. */
-function ChainedField({ form, next, ...field }) {
+export function ChainedField({ form, next, ...field }) {
   const onReturn = next
     ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(next) }
     : { enterKeyHint: 'go', onSubmitEditing: () => form.submit() };
-  return <FormField form={form} {...onReturn} {...field} />;
+  return <FormField form={form} autoCapitalize="none" autoCorrect={false} {...onReturn} {...field} />;
 }
 
 export const NameField = (props) => (
@@ -20,10 +18,9 @@ export const NameField = (props) => (
     name="displayName"
     label="Your name"
     icon="person-outline"
-    hint="Your landlord or tenants see this name, and never your email or phone."
+    hint="Others see this name, never your email or phone."
     autoCapitalize="words"
     autoComplete="name"
-    autoCorrect={false}
     {...props}
   />
 );
@@ -35,7 +32,6 @@ export const EmailField = (props) => (
     icon="mail-outline"
     inputMode="email"
     autoComplete="email"
-    {...VERBATIM}
     {...props}
   />
 );
@@ -73,7 +69,6 @@ export function PasswordField({ isNew, label = 'Password', ...props }) {
           onPress={() => setShown(!shown)}
         />
       }
-      {...VERBATIM}
       {...props}
     />
   );

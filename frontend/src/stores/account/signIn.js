@@ -1,16 +1,27 @@
 import { call } from '../../services/api';
-import { loadFirebase } from '../../services/firebase';
-import { holdSession } from '../session';
-
-const withLogin = (task) => holdSession(async () => task((await loadFirebase()).login));
+import { unregisterDevice } from '../notices/device';
+import { changeLogin, signOut } from '../session';
 
 export const createProfile = ({ displayName, role }) => call('account.create', { displayName, role });
 
 export const signInWithPassword = ({ email, password }) =>
-  withLogin((login) => login.withPassword(email, password));
+  changeLogin((login) => login.withPassword(email, password));
 
 export const signUpWithPassword = ({ email, password, ...profile }) =>
-  withLogin(async (login) => {
+  changeLogin(async (login) => {
     await login.create(email, password);
     await createProfile(profile);
   });
+
+/** Runs an action that answers with a token, signs in with that, and gives the rest of the answer. */
+export const signInThrough = (action, input) =>
+  changeLogin(async (login) => {
+    const { token, ...rest } = await call(action, input);
+    await login.withToken(token);
+    return rest;
+  });
+
+export async function leaveDevice() {
+  await unregisterDevice();
+  await signOut();
+}

@@ -1,0 +1,2 @@
+/** A browser has no biometrics, and so no lock. */
+export const AppLock = ({ children }) => children;

@@ -1,0 +1,126 @@
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { counted } from '@doorsill/domain/words.js';
+import { Banner, Button, EmptyState, Loaded, Screen } from '../../../src/components';
+import { useDeletion, useKeepAccount } from '../../../src/hooks/account/useDeletion';
+import { goWhenSignedIn } from '../../../src/hooks/useDestination';
+import { useProfile } from '../../../src/hooks/useSession';
+import { fact, FactList } from './FactList';
+import { ChainedField } from './fields';
+
+const TITLE = 'Delete account';
+
+const EFFECTS = [
+  fact(
+    'trash-outline',
+    'Your login and details are erased',
+    'With your payment methods and inbox. This can’t be undone.',
+  ),
+  fact(
+    'receipt-outline',
+    'The other side keeps their records',
+    'Payments, messages and documents stay under your name. Download any you need first.',
+  ),
+];
+
+const EFFECT_ON = {
+  tenant: fact('repeat-outline', 'Autopay stops now', 'Your lease doesn’t end, and your landlord is told.'),
+  landlord: fact(
+    'storefront-outline',
+    'A paid plan isn’t canceled',
+    'If you have one, cancel it in your phone’s app store.',
+  ),
+};
+
+const WARNINGS = {
+  owedCents: (amount) => [`You still owe ${amount}.`, 'Deleting your account doesn’t cancel that.'],
+  creditCents: (amount) => [`You have ${amount} of credit.`, 'Settle it with your landlord.'],
+  inFlightCents: (amount) => [
+    `${amount} is still processing.`,
+    'We’ll delete your account once it has finished.',
+  ],
+};
+
+function Waiting() {
+  const [keep, busy] = useKeepAccount();
+  return (
+    <Screen title={TITLE} footer={<Button label="Keep my account" busy={busy} onPress={keep} />}>
+      <EmptyState
+        icon="hourglass-outline"
+        tone="waiting"
+        title="Waiting for a payment to finish"
+        message="We’ll delete your account as soon as it has, usually within 5 business days, and let you know. Any autopay of yours is already off."
+      />
+    </Screen>
+  );
+}
+
+const LiveLeases = ({ count }) => (
+  <EmptyState
+    icon="key-outline"
+    tone="waiting"
+    title={`You have ${counted(count, 'live lease')}`}
+    message="Your tenants pay rent through your account. End or cancel each lease, and you can delete it once the last one is over."
+    action={{
+      label: 'Go to properties',
+      onPress: () => goWhenSignedIn({ screen: 'Properties', role: 'landlord' }),
+    }}
+  />
+);
+
+function Warnings({ looseEnds }) {
+  return Object.entries(WARNINGS).map(([figure, word]) => {
+    const [title, message] = word(formatMoney(looseEnds[figure]));
+    return (
+      looseEnds[figure] > 0 && (
+        <Banner key={figure} tone="waiting" icon="warning-outline" title={title} message={message} />
+      )
+    );
+  });
+}
+
+function Review({ roles }) {
+  const { looseEnds, form } = useDeletion();
+  const footer = looseEnds.data?.liveLeaseCount === 0 && (
+    <>
+      <Banner tone="bad" message={form.problem} />
+      <ChainedField
+        form={form}
+        name="confirmation"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+      />
+      <Button
+        label="Delete my account"
+        kind="danger"
+        icon="trash-outline"
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <Loaded from={looseEnds} what="your account">
+        {(found) =>
+          found.liveLeaseCount > 0 ? (
+            <LiveLeases count={found.liveLeaseCount} />
+          ) : (
+            <>
+              <Warnings looseEnds={found} />
+              <FactList
+                label="What happens"
+                tone="soft"
+                rows={[...EFFECTS, ...roles.map((role) => EFFECT_ON[role])]}
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function DeleteAccountScreen() {
+  const { deletionRequestedAt, roles } = useProfile();
+  return deletionRequestedAt ? <Waiting /> : <Review roles={roles} />;
+}

@@ -1,0 +1,18 @@
+import { useNameForm } from '../../../src/hooks/account/useProfileForms';
+import { NameField } from './fields';
+import { FormScreen } from './FormScreen';
+
+const HEADING = {
+  icon: 'person-outline',
+  title: 'What should we call you?',
+  text: 'Your name changes on your leases, messages and repair requests too.',
+};
+
+export function NameScreen() {
+  const form = useNameForm();
+  return (
+    <FormScreen form={form} title="Name" heading={HEADING} submitLabel="Save name">
+      <NameField form={form} />
+    </FormScreen>
+  );
+}

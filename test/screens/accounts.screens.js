@@ -77,7 +77,7 @@ test('a tenant’s profile and settings', async ({ world, openApp }) => {
     methodId: await givenMethod(world, tenant, 'bank'),
     amountCents: 150000,
   });
-  const { page, tap, type, shoot, visit, enterCode } = touring(world, await openApp(tenant));
+  const { tap, type, shoot, visit, enterCode } = touring(world, await openApp(tenant));
 
   await visit('/profile', 'profile', 'Your details');
   await tap('Sign out');

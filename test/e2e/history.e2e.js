@@ -26,7 +26,9 @@ test('home follows money from sent to cleared to credit, and the invoice shows w
   await world.passTime();
   await page.getByRole('button', { name: 'March rent $1,000.00 left' }).click();
   const { confirmationNumber } = await world.read(`payments/${paymentId}`);
-  await expect(page.getByRole('button', { name: confirmationNumber })).toContainText('$500.00');
+  await expect(page.getByRole('button', { name: `Payment Jan 29 ${confirmationNumber}` })).toContainText(
+    '$500.00',
+  );
   await page.getByRole('button', { name: 'Pay $1,000.00' }).click();
   await expect(page.getByRole('button', { name: 'Confirm and pay $1,005.00' })).toBeEnabled();
 });

@@ -83,8 +83,9 @@ test('a tenant allows notifications, chooses channels, reads the inbox and signs
 }) => {
   const { tenant, leaseId, methodIds } = await givenRentDue(world, ['bank']);
   await world.backend.sweep();
-  await givenPaid(world, tenant, { leaseId, methodId: methodIds.bank, amountCents: 50000 });
+  const paymentId = await givenPaid(world, tenant, { leaseId, methodId: methodIds.bank, amountCents: 50000 });
   const page = await openApp(tenant, { permissions: undefined });
+  const readCount = async () => (await world.read(`inboxMarkers/${tenant.uid}`))?.readIds.length;
   const rows = (name) => page.getByRole('button', { name });
 
   await button(page, 'Not now').click();
@@ -107,8 +108,12 @@ test('a tenant allows notifications, chooses channels, reads the inbox and signs
   await button(page, 'Back').click();
   await expect(rows(/^Unread\./)).toHaveCount(1);
   await goOnline(page);
-  await expect.poll(async () => (await world.read(`inboxMarkers/${tenant.uid}`))?.readIds.length).toBe(1);
+  await expect.poll(readCount).toBe(1);
 
+  await page.goto(`/receipts/${paymentId}`);
+  await expect.poll(readCount).toBe(2);
+  await button(page, 'Back').click();
+  await button(page, 'Inbox, 1 unread').click();
   await page.getByRole('radio', { name: 'Unread' }).click();
   await button(page, 'Mark all read').click();
   await expect(shown(page, 'You’re all caught up')).toBeVisible();

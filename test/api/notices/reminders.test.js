@@ -66,6 +66,18 @@ test.each([
   expect(await rent.world.list('notices', { topic: 'reminders' })).toEqual([]);
 });
 
+test('rent that is paid early costs the sweep one visit', async () => {
+  const rent = await rentDueInFebruary();
+  await payByBank(rent, givenPaid);
+  const visits = [];
+  for (const moment of ['01-28T14:00', ...FEBRUARY_MORNINGS]) {
+    setClock(rent.world, moment);
+    const { reminders, lateAlerts, noticeRetries } = (await rent.world.backend.sweep()).handled;
+    visits.push(reminders + lateAlerts + noticeRetries);
+  }
+  expect(visits).toEqual([0, 1, 0, 0, 0]);
+});
+
 test('rent that is paid on the evening of its day raises no alert', async () => {
   const rent = await rentDueInFebruary();
   await sweepAt(rent.world, '02-01T14:00');

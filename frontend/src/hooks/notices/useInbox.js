@@ -1,4 +1,5 @@
 import { isUnread, withAllRead } from '@doorsill/domain/notices/readMarker.js';
+import { useEffect } from 'react';
 import { saveMarker } from '../../stores/notices/commands';
 import { openNotice } from '../../stores/notices/opened';
 import { inboxAfter, inboxOf } from '../../stores/notices/sources';
@@ -21,8 +22,15 @@ export function useInbox(filter) {
       .map((notice) => ({ ...notice, unread: isUnread(notice, marker) }))
       .filter(({ unread }) => unread || !onlyUnread),
   );
+
+  // Every notice on the pages so far may have been read, while older ones have not.
+  const isSearching = notices.data?.length === 0 && pages.hasMore && pages.current;
+  useEffect(() => {
+    if (isSearching) pages.loadMore();
+  }, [isSearching, pages]);
+
   const hasUnread = useUnreadNotices() > 0;
   const [markAllRead] = useTask(() => saveMarker(uid, withAllRead(saved, recent)));
 
-  return { notices, open: openNotice, markAllRead: hasUnread && current ? markAllRead : null };
+  return { notices: isSearching ? { ...notices, data: undefined } : notices, open: openNotice, markAllRead: hasUnread && current ? markAllRead : null };
 }

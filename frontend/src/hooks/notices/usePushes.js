@@ -5,21 +5,16 @@ import { TOPIC_LOOKS } from '../../config/topics';
 import { toast } from '../../context/toast';
 import { push } from '../../services/push';
 import { keepDeviceRegistered } from '../../stores/notices/device';
-import { noteOpened, openNotice } from '../../stores/notices/opened';
+import { openNotice } from '../../stores/notices/opened';
+import { isOnShow } from '../../utils/isOnShow';
 import { useUid } from '../useSession';
-
-const isOnShow = ({ screen, params }, route) =>
-  route?.name === screen &&
-  Object.entries(params ?? {}).every(([name, value]) => route.params?.[name] === value);
 
 function present(message, route) {
   const { title, body, data } = message;
   if (AppState.currentState === 'background') {
     // Some browsers let a page show no notification. The notice is in the inbox all the same.
     push.schedule(message).catch(() => {});
-  } else if (isOnShow(data.link, route)) {
-    noteOpened(data.id);
-  } else {
+  } else if (!isOnShow(data.link, route)) {
     toast(body, data.tone, { title, icon: TOPIC_LOOKS[data.topic]?.icon, onPress: () => openNotice(data) });
   }
 }

@@ -32,5 +32,9 @@ export function useInbox(filter) {
   const hasUnread = useUnreadNotices() > 0;
   const [markAllRead] = useTask(() => saveMarker(uid, withAllRead(saved, recent)));
 
-  return { notices: isSearching ? { ...notices, data: undefined } : notices, open: openNotice, markAllRead: hasUnread && current ? markAllRead : null };
+  return {
+    notices: isSearching ? { ...notices, data: undefined } : notices,
+    open: openNotice,
+    markAllRead: hasUnread && current ? markAllRead : null,
+  };
 }

@@ -12,7 +12,7 @@ function span(from, to) {
 /** How far along a lease is: `words`, and while it runs toward an end, the `fraction` that has passed. */
 export function timeLeft(lease, today) {
   const { startDate, endDate } = lease;
-  if (!runsUntil(lease, today)) return { words: 'Ended' };
+  if (lease.status === 'ended' || !runsUntil(lease, today)) return { words: 'Ended' };
   if (today < startDate) return { words: `Starts in ${span(today, startDate)}` };
   if (!endDate) return { words: 'Month to month' };
 

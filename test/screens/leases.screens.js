@@ -1,8 +1,11 @@
+import { makePdf } from '../../dev/scenarios/documents.js';
 import { givenLease } from '../../dev/scenarios/leases.js';
 import { failPayment, givenMethod, givenPaid } from '../../dev/scenarios/payments.js';
 import { givenProperty } from '../../dev/scenarios/properties.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
-import { field, manage, newLeasePath, tap } from '../support/leaseScreens.js';
+import { pickFile } from '../support/documents.js';
+import { field, tap } from '../support/landlord.js';
+import { fillDate, manage, newLeasePath } from '../support/leaseScreens.js';
 import { capture } from './capture.js';
 
 const LONG_NAME = 'The Residences at Wolfeschlegelsteinhausenbergerdorff Park and Gardens, Tower II';
@@ -36,6 +39,7 @@ test('setting up a lease, and its invite’s states', async ({ world, openApp })
   await tap(page, 'Due day: 1st');
   await captureWith(page, 'Up to the 28th', 'new-due-day');
   await tap(page, 'Close');
+  await pickFile(shown(page, 'Add the signed lease'), 'Signed lease.pdf', await makePdf());
   await captureWith(page, 'First invoice, due Feb 1', 'new');
   await page.getByRole('switch').click();
   await captureWith(page, 'Rent for Jan 15–31', 'new-part-month');
@@ -109,12 +113,12 @@ test('a lease under way, and changing it', async ({ world, openApp }) => {
   await page.goto(`/leases/${leaseId}/void`);
   await captureWith(page, 'May rent', 'change-void');
   await page.goto(`/leases/${leaseId}/end`);
-  await field(page, 'Last day').fill('2027-03-31');
-  await field(page, 'Last day').blur();
+  await fillDate(page, 'Last day', '2027-03-31');
   await captureWith(page, 'April rent is voided', 'change-end');
 
   await tap(page, 'End lease');
   await tap(page, 'Yes, end it');
+  await tap(page, /The last day is set/);
   await captureWith(page, 'You owe this to your tenant.', 'lease-ended');
   await manage(page, 'Extend the lease');
   await captureWith(page, 'April rent is billed now', 'change-extend');

@@ -1,9 +1,13 @@
-export const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+import { tap } from './landlord.js';
 
 export const newLeasePath = ({ propertyId, unitIds }) =>
   `/property/${propertyId}/unit/${unitIds[0]}/new-lease`;
+
+export async function fillDate(page, label, date) {
+  const input = page.getByLabel(label, { exact: true });
+  await input.fill(date);
+  await input.blur();
+}
 
 /** Chooses one of the landlord's actions on the lease that is open. */
 export async function manage(page, action) {

@@ -5,8 +5,10 @@ import { rentOn } from '@doorsill/domain/leases/rentSchedule.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { Banner, Fact } from '../../../src/components';
 import { AmountField, FormField, SelectField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useRentChangeForm } from '../../../src/hooks/leases/useRentChangeForm';
-import { FormScreen, leaseFormScreen, WhatHappensNext } from './FormScreen';
+import { leaseFormScreen } from './leaseFormScreen';
+import { WhatHappensNext } from './WhatHappensNext';
 
 function Outlook({ lease, from, rentCents }) {
   const dayBefore = plusDays(from, -1);
@@ -28,7 +30,7 @@ function Outlook({ lease, from, rentCents }) {
   );
 }
 
-function ChangeRentForm({ title, lease }) {
+function ChangeRentForm({ bar, lease }) {
   const { form, dates, increaseFrom } = useRentChangeForm(lease);
   const { from } = form.values;
   const options = dates.map((date) => ({
@@ -38,7 +40,7 @@ function ChangeRentForm({ title, lease }) {
   }));
 
   return (
-    <FormScreen title={title} place={lease} form={form} submit={{ label: 'Save the new rent' }}>
+    <FormScreen {...bar} form={form} submit={{ label: 'Save the new rent' }}>
       <FormField form={form} name="rentCents" as={AmountField} label="New monthly rent" large />
       <FormField
         form={form}

@@ -5,25 +5,25 @@ import { upcomingRent } from '@doorsill/domain/leases/rentSchedule.js';
 import { StyleSheet } from 'react-native';
 import { Divider, Fact, Loaded } from '../../../src/components';
 import { DateField, FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useEndingForm } from '../../../src/hooks/leases/useEndingForm';
-import { FormScreen, leaseFormScreen, WhatHappensNext } from './FormScreen';
+import { leaseFormScreen } from './leaseFormScreen';
+import { WhatHappensNext } from './WhatHappensNext';
 
-function Outlook({ voided, after }) {
+function Outlook({ lease, voided, after }) {
   const { endDate, dueDay, balanceCents, creditCents, inFlightCents } = after;
+  const billing = upcomingRent(after)
+    ? `The last rent is due ${formatDate(lastDueDateBy(endDate, dueDay), 'medium')}.`
+    : 'No more rent is billed.';
   return (
-    <WhatHappensNext note="Autopay and reminders stop for later months. Anything owed stays payable, and your tenant is told at once.">
-      <Fact
-        label="Last rent"
-        value={
-          upcomingRent(after)
-            ? `Due ${formatDate(lastDueDateBy(endDate, dueDay), 'medium')}`
-            : 'No more is billed'
-        }
-      />
+    <WhatHappensNext
+      note={`${billing} Autopay and reminders stop for later months, and anything owed stays payable.`}
+    >
+      {voided.length > 0 && <Fact label="Balance now" cents={lease.balanceCents - lease.creditCents} />}
       {voided.map(({ id, label, amountCents }) => (
         <Fact key={id} label={`${label} is voided`} cents={-amountCents} />
       ))}
-      <Divider style={styles.divider} />
+      {voided.length > 0 && <Divider style={styles.divider} />}
       <Fact
         total
         label={creditCents > 0 ? 'Tenant’s credit' : 'Balance due'}
@@ -34,10 +34,10 @@ function Outlook({ voided, after }) {
   );
 }
 
-function EndLeaseForm({ title, lease }) {
+function EndLeaseForm({ bar, lease }) {
   const { form, outlook } = useEndingForm(lease);
   return (
-    <FormScreen title={title} place={lease} form={form} submit={{ label: 'End lease', kind: 'danger' }}>
+    <FormScreen {...bar} form={form} submit={{ label: 'End lease', kind: 'danger' }}>
       <FormField
         form={form}
         name="endDate"
@@ -49,7 +49,7 @@ function EndLeaseForm({ title, lease }) {
       />
       {outlook && (
         <Loaded from={outlook} what="the later invoices" rows={2}>
-          {(data) => <Outlook {...data} />}
+          {(data) => <Outlook lease={lease} {...data} />}
         </Loaded>
       )}
     </FormScreen>

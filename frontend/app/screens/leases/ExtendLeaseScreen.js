@@ -4,8 +4,10 @@ import { extendedBy } from '@doorsill/domain/leases/endDates.js';
 import { ordinalDay } from '@doorsill/domain/words.js';
 import { Fact, FilterChips } from '../../../src/components';
 import { DateField, FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useExtensionForm } from '../../../src/hooks/leases/useExtensionForm';
-import { FormScreen, leaseFormScreen, WhatHappensNext } from './FormScreen';
+import { leaseFormScreen } from './leaseFormScreen';
+import { WhatHappensNext } from './WhatHappensNext';
 
 const Outlook = ({ lease, endDate, billed }) => (
   <WhatHappensNext
@@ -21,7 +23,7 @@ const Outlook = ({ lease, endDate, billed }) => (
   </WhatHappensNext>
 );
 
-function ExtendLeaseForm({ title, lease }) {
+function ExtendLeaseForm({ bar, lease }) {
   const { form, oldEnd, outlook } = useExtensionForm(lease);
   const lengths = [
     { label: '6 months', value: extendedBy(oldEnd, 6) },
@@ -30,7 +32,7 @@ function ExtendLeaseForm({ title, lease }) {
   ];
 
   return (
-    <FormScreen title={title} place={lease} form={form} submit={{ label: 'Extend lease' }}>
+    <FormScreen {...bar} form={form} submit={{ label: 'Extend lease' }}>
       <FormField form={form} name="endDate" as={FilterChips} label="Extend by" options={lengths} />
       <FormField
         form={form}

@@ -50,7 +50,7 @@ function LiveInvite({ invite, lease, resend }) {
   return (
     <>
       <View style={styles.codeBox}>
-        <Text variant="title" figures selectable style={styles.code}>
+        <Text variant="button" selectable style={styles.code}>
           {formatInviteCode(invite.code)}
         </Text>
         <IconButton label="Copy the code" icon="copy-outline" onPress={copyCode} />

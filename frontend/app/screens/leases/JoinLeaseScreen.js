@@ -1,8 +1,8 @@
 import { LinkButton } from '../../../src/components';
 import { FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useJoinForm } from '../../../src/hooks/leases/useJoinForm';
 import { Heading } from '../account/Heading';
-import { FormScreen } from './FormScreen';
 
 export function JoinLeaseScreen() {
   const { form, paste } = useJoinForm();

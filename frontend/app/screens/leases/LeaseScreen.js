@@ -7,6 +7,7 @@ import { useLatestEntries } from '../../../src/hooks/leases/useLedger';
 import { useLease } from '../../../src/hooks/useLease';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { useUid } from '../../../src/hooks/useSession';
+import { LeaseDocuments } from '../documents/LeaseDocuments';
 import { LeaseBalance } from './LeaseBalance';
 import { LeasePeople } from './LeasePeople';
 import { LeaseTerms } from './LeaseTerms';
@@ -79,6 +80,7 @@ export function LeaseScreen({ route }) {
             <LeasePeople lease={lease} />
             <LeaseTerms lease={lease} />
             <LatestEntries lease={lease} />
+            <LeaseDocuments lease={lease} />
           </>
         )}
       </Loaded>

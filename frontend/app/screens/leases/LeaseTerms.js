@@ -33,8 +33,8 @@ export function LeaseTerms({ lease }) {
             </View>
           )}
         </Row>
-        <Fact label="Due" value={`The ${ordinalDay(lease.dueDay)} of each month`} />
         <Fact label="Monthly rent" cents={rentOn(lease, runsUntil(lease, today) ? today : lease.endDate)} />
+        <Fact label="Due" value={`The ${ordinalDay(lease.dueDay)} of each month`} />
       </TermFacts>
     </Section>
   );

@@ -24,13 +24,14 @@ export function LedgerRow({ entry, lease }) {
   const { navigate } = useNavigation();
   const destination = destinationOf(entry, useUid());
   const { type, label, amountCents, balanceAfterCents } = entry;
+  const day = `${type === 'charge' ? 'Billed ' : ''}${formatDate(entry.date)}`;
   const aside = entry.note ?? entry.confirmationNumber;
 
   return (
     <Row
       {...LOOKS[type]}
       title={type === 'void' ? `${label} voided` : label}
-      detail={[formatDate(entry.date), lease.names[entry.payerId]].filter(Boolean).join(' · ')}
+      detail={[day, lease.names[entry.payerId]].filter(Boolean).join(' · ')}
       onPress={destination && (() => navigate(...destination))}
       trailing={
         <>

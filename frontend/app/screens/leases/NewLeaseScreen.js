@@ -5,13 +5,15 @@ import { lastDueDateBy } from '@doorsill/domain/leases/endDates.js';
 import { formatDays } from '@doorsill/domain/leases/openingInvoices.js';
 import { dueDateAfter, runsUntil } from '@doorsill/domain/leases/rentSchedule.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
-import { counted, ordinalDay } from '@doorsill/domain/words.js';
+import { counted, ordinalDay, placeOf } from '@doorsill/domain/words.js';
 import { Fact, RowCard, SwitchRow } from '../../../src/components';
 import { AmountField, DateField, FieldPair, FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
+import { WhenLoaded } from '../../../src/components/WhenLoaded';
 import { useNewLeaseForm, usePlace } from '../../../src/hooks/leases/useNewLease';
 import { LeasePdfField } from '../documents/LeasePdfField';
 import { ContactField, DueDayField } from './fields';
-import { FormScreen, WhatHappensNext, WhenLoaded } from './FormScreen';
+import { WhatHappensNext } from './WhatHappensNext';
 
 const TITLE = 'New lease';
 
@@ -44,7 +46,7 @@ function Outlook({ terms, invoices, earlierDays, billEarlierDays }) {
   const nameOf = (invoice) => (invoices.length > 1 ? invoice.label : `${recurs ? 'First' : 'Only'} invoice`);
 
   return (
-    <WhatHappensNext note={notes.filter(Boolean).join(' ')}>
+    <WhatHappensNext note={notes.filter(Boolean).join('\n')}>
       {invoices.map((invoice) => (
         <Fact
           key={invoice.dueDate}
@@ -59,9 +61,9 @@ function Outlook({ terms, invoices, earlierDays, billEarlierDays }) {
 
 function NewLeaseForm({ property, unit }) {
   const { form, outlook } = useNewLeaseForm({ property, unit });
-  const place = { propertyName: property.name, unitLabel: unit.label };
+  const place = placeOf({ propertyName: property.name, unitLabel: unit.label });
   return (
-    <FormScreen title={TITLE} place={place} form={form} submit={{ label: 'Save and send invite' }}>
+    <FormScreen title={TITLE} subtitle={place} form={form} submit={{ label: 'Save and send invite' }}>
       <FieldPair>
         <FormField form={form} name="rentCents" as={AmountField} label="Monthly rent" />
         <FormField form={form} name="dueDay" as={DueDayField} label="Due day" />

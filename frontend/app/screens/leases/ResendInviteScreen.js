@@ -1,18 +1,21 @@
 import { INVITE_DAYS } from '@doorsill/domain/invites/validity.js';
+import { placeOf } from '@doorsill/domain/words.js';
+import { FormScreen } from '../../../src/components/form/FormScreen';
+import { WhenLoaded } from '../../../src/components/WhenLoaded';
 import { useInviteWithLease, useResendForm } from '../../../src/hooks/leases/useSentInvites';
+import { Heading } from '../account/Heading';
 import { ContactField } from './fields';
-import { FormScreen, WhatHappensNext, WhenLoaded } from './FormScreen';
 
 const TITLE = 'Send a new invite';
 
 function ResendForm({ invite, lease }) {
   const form = useResendForm(invite);
   return (
-    <FormScreen title={TITLE} place={lease} form={form} submit={{ label: 'Send invite' }}>
+    <FormScreen title={TITLE} subtitle={placeOf(lease)} form={form} submit={{ label: 'Send invite' }}>
+      <Heading icon="mail-outline" title="A new link and code">
+        They are good for {INVITE_DAYS} days, and the earlier ones stop working.
+      </Heading>
       <ContactField form={form} hint="Keep the same address, or correct it." />
-      <WhatHappensNext
-        note={`Your tenant gets a new link and code, good for ${INVITE_DAYS} days. The earlier ones no longer work.`}
-      />
     </FormScreen>
   );
 }

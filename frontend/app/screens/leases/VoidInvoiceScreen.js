@@ -2,8 +2,9 @@ import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { RadioRow, Row, RowCard } from '../../../src/components';
 import { FieldFrame, FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useVoidForm } from '../../../src/hooks/leases/useVoidForm';
-import { FormScreen, leaseFormScreen } from './FormScreen';
+import { leaseFormScreen } from './leaseFormScreen';
 
 const InvoiceField = ({ invoices, label, error, value, onChange }) => (
   <FieldFrame
@@ -27,16 +28,16 @@ const InvoiceField = ({ invoices, label, error, value, onChange }) => (
   </FieldFrame>
 );
 
-function VoidInvoiceForm({ title, lease }) {
+function VoidInvoiceForm({ bar, lease }) {
   const { form, invoices } = useVoidForm(lease);
   return (
-    <FormScreen title={title} place={lease} form={form} submit={{ label: 'Void invoice', kind: 'danger' }}>
+    <FormScreen {...bar} form={form} submit={{ label: 'Void invoice', kind: 'danger' }}>
       <FormField form={form} name="invoiceId" as={InvoiceField} label="Invoice" invoices={invoices} />
       <FormField
         form={form}
         name="reason"
         label="Reason"
-        placeholder="First month free"
+        placeholder="Such as a rent-free month"
         hint="Your tenant sees this, and it stays in the ledger."
         multiline
       />

@@ -3,7 +3,6 @@ import { canCancel } from '@doorsill/domain/leases/term.js';
 import { untouchedInvoices } from '@doorsill/domain/leases/voiding.js';
 import { useNavigation } from '@react-navigation/native';
 import { choose, confirm } from '../../context/dialogs';
-import { toast } from '../../context/toast';
 import { cancelLease } from '../../stores/leases/commands';
 import { useToday } from '../useClock';
 import { useTask } from '../useTask';
@@ -18,9 +17,7 @@ const CANCEL_QUESTION = {
 };
 
 async function askAndCancel(lease) {
-  if (!(await confirm(CANCEL_QUESTION))) return;
-  await cancelLease(lease.id);
-  toast('The lease is cancelled.');
+  if (await confirm(CANCEL_QUESTION)) await cancelLease(lease.id);
 }
 
 /** What a landlord can do to a lease `when(lease, today)`. Each opens a `screen`, or has a `run(lease)`. */

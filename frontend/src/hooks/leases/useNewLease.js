@@ -9,12 +9,11 @@ import { useWatch } from 'react-hook-form';
 import { toast } from '../../context/toast';
 import { queueUpload } from '../../stores/documents/uploads';
 import { createLease } from '../../stores/leases/commands';
-import { propertyById, unitById } from '../../stores/leases/sources';
+import { propertyById, unitById } from '../../stores/properties/sources';
 import { newId } from '../../utils/newId';
 import { useCheckedForm } from '../useCheckedForm';
 import { useToday } from '../useClock';
 import { joinRecords, useRecords } from '../useRecords';
-import { announceInvite } from './useSentInvites';
 
 export const usePlace = ({ propertyId, unitId }) =>
   joinRecords([useRecords(propertyById(propertyId)), useRecords(unitById(unitId))], (property, unit) => ({
@@ -59,7 +58,7 @@ export function useNewLeaseForm({ property, unit }) {
       pdf: null,
     },
     async onSubmit(input) {
-      announceInvite(await createLease(input));
+      await createLease(input);
       const file = form.getValues('pdf');
       if (file) await attach(leaseId, file);
       navigation.replace('Lease', { leaseId });

@@ -2,15 +2,14 @@ import { formatInviteCode } from '@doorsill/domain/invites/code.js';
 import { inviteText } from '@doorsill/domain/invites/wording.js';
 import { resendInviteInput } from '@doorsill/domain/schemas/invites.js';
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { confirm } from '../../context/dialogs';
-import { toast } from '../../context/toast';
 import { shareText } from '../../services/shareText';
 import { resendInvite, revokeInvite } from '../../stores/leases/commands';
 import { inviteById, invitesOfLease } from '../../stores/leases/sources';
 import { newId } from '../../utils/newId';
 import { useCheckedForm } from '../useCheckedForm';
+import { useCopy } from '../useCopy';
 import { useLease } from '../useLease';
 import { joinRecords, useRecords } from '../useRecords';
 import { useTask } from '../useTask';
@@ -22,11 +21,6 @@ const REVOKE_QUESTION = {
   destructive: true,
 };
 
-export function announceInvite({ delivery }) {
-  if (delivery === 'failed') toast('Saved, but the invite couldn’t be sent.', 'bad');
-  else toast('The invite is on its way.');
-}
-
 export const useSentInvites = (lease) =>
   joinRecords([useRecords(invitesOfLease(lease))], (invites) =>
     invites.filter(({ status }) => status !== 'accepted'),
@@ -37,13 +31,9 @@ export function useInviteWithLease(inviteId) {
   return joinRecords([result, useLease(result.data?.leaseId)], (invite, lease) => ({ invite, lease }));
 }
 
-async function copy(text, done) {
-  if (await setStringAsync(text)) toast(done);
-  else toast('It couldn’t be copied.', 'bad');
-}
-
 export function useInviteActions(invite, lease) {
-  const [copyCode] = useTask(() => copy(formatInviteCode(invite.code), 'Code copied.'));
+  const copy = useCopy();
+  const copyCode = () => copy(formatInviteCode(invite.code), 'Code copied.');
 
   const [share] = useTask(async () => {
     const text = inviteText(invite, lease);
@@ -64,7 +54,7 @@ export function useResendForm(invite) {
     schema: resendInviteInput,
     defaultValues: { id, replacesId: invite.id, contact: invite.address },
     async onSubmit(input) {
-      announceInvite(await resendInvite(input));
+      await resendInvite(input);
       navigation.popTo('Lease', { leaseId: invite.leaseId });
     },
   });

@@ -31,7 +31,3 @@ export const invitesOfLease = (lease) => ({
 });
 
 export const inviteById = (inviteId) => ({ doc: `invites/${inviteId}` });
-
-export const unitById = (unitId) => ({ doc: `units/${unitId}` });
-
-export const propertyById = (propertyId) => ({ doc: `properties/${propertyId}` });

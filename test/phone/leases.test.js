@@ -1,0 +1,188 @@
+import { invalidInvite } from '@doorsill/domain/invites/validity.js';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { Linking, Platform, Share } from 'react-native';
+import { paperLease } from '../support/paperLease';
+import { lease as parties } from '../support/samplePapers';
+import { server } from './support/fakeServer';
+import { launchApp, openScreen, settle } from './support/launchApp';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn(async () => true) }));
+
+const CODE = '7K3MQ9XDB2TR';
+const LINK = `https://doorsill.example/invite/${CODE}`;
+const EXPIRES_AT = Date.parse('2027-02-12T15:00:00Z');
+
+const paper = paperLease({
+  ...parties,
+  propertyType: 'apartment',
+  memberIds: ['rosa', 'maya'],
+  endDate: '2027-12-31',
+  rentChanges: [],
+  voidedByEnd: [],
+});
+const { lease } = paper;
+const pending = { ...lease, tenantIds: [], memberIds: ['rosa'], billingStarted: false };
+const offer = { ...lease, landlordName: 'Rosa Alvarez', expiresAt: EXPIRES_AT, invoices: lease.openInvoices };
+
+const USERS = {
+  'users/rosa': { displayName: 'Rosa Alvarez', roles: ['landlord'] },
+  'users/maya': { displayName: 'Maya Okafor', roles: ['tenant'] },
+};
+
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+/** Answers the system's date picker, and returns what it had been given. */
+async function pickDate(field, date) {
+  await press(field);
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType('DateTimePicker').props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  await act(async () => picker.onChange({ type: 'set' }, date));
+  if (Platform.OS === 'ios') await press('Use this date');
+  return picker;
+}
+
+test('a lease is set up with the system’s date picker, and saving again after a lost reply repeats its id', async () => {
+  const create = jest
+    .fn(({ id }) => server.put(`leases/${id}`, pending))
+    .mockRejectedValueOnce(new Error('no reply'));
+  const records = {
+    ...USERS,
+    'properties/alder': { name: 'Alder Court', timeZone: lease.timeZone },
+    'units/2b': { label: '2B', tenancies: [{ startDate: '2026-03-01', endDate: '2027-02-28' }] },
+  };
+  await launchApp({ uid: 'rosa', records, actions: { 'leases.create': create } });
+  await openScreen('NewLease', { propertyId: 'alder', unitId: '2b' });
+
+  type('Monthly rent', '1000');
+  type('Tenant email or phone', '(415) 555-0134');
+  await press('Due day: 1st');
+  await press('15th', 'radio');
+  await pickDate('Start date: Mar 1, 2027', new Date(2027, 7, 20));
+  await press(/Also bill Aug 20–Sep 14/, 'switch');
+  expect(screen.getByText('26 days · $853.76')).toBeOnTheScreen();
+  await press('Save and send invite');
+  expect(screen.getByText(/We can’t reach Doorsill/)).toBeOnTheScreen();
+  await press('Save and send invite');
+
+  const [[first], [second]] = create.mock.calls;
+  expect(second).toEqual({
+    id: first.id,
+    unitId: '2b',
+    rentCents: 100000,
+    dueDay: 15,
+    startDate: '2027-08-20',
+    endDate: null,
+    billEarlierDays: true,
+    contact: '+14155550134',
+  });
+  expect(screen.getByRole('button', { name: 'Manage lease' })).toBeOnTheScreen();
+});
+
+test('an invite goes to the share sheet and the clipboard, and can be sent again', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const resend = jest.fn();
+  const invite = {
+    landlordId: 'rosa',
+    leaseId: 'lease',
+    code: CODE,
+    link: LINK,
+    channel: 'email',
+    address: 'maya@example.com',
+    status: 'pending',
+    delivery: 'sent',
+    replacedBy: null,
+    expiresAt: EXPIRES_AT,
+  };
+  const records = { ...USERS, 'leases/lease': pending, 'invites/first': invite };
+  await launchApp({ uid: 'rosa', records, actions: { 'invites.resend': resend } });
+  await openScreen('Lease', { leaseId: 'lease' });
+
+  await press('Share');
+  await press('Copy the code');
+  await press('Resend');
+  await press('Send invite');
+
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(LINK) });
+  expect(setStringAsync.mock.calls).toEqual([['7K3M-Q9XD-B2TR']]);
+  expect(resend).toHaveBeenCalledWith({
+    id: expect.any(String),
+    replacesId: 'first',
+    contact: invite.address,
+  });
+});
+
+test('each of the landlord’s changes sends what its form holds', async () => {
+  const sent = [];
+  const recorder = (name) => [`leases.${name}`, (input) => sent.push([name, input])];
+  const actions = Object.fromEntries(['changeRent', 'extend', 'voidInvoice', 'end'].map(recorder));
+  const leaseId = 'lease';
+  const records = { ...USERS, 'leases/lease': lease, 'ledger/first': { ...paper.entries[0], leaseId } };
+  await launchApp({ uid: 'rosa', records, actions });
+  await openScreen('Lease', { leaseId });
+
+  async function manage(action, fill, ...buttons) {
+    await press('Manage lease');
+    await press(action);
+    await fill();
+    for (const button of buttons) await press(button);
+  }
+  async function pickLastDay() {
+    expect(await pickDate(/^Last day/, new Date(2027, 5, 30))).toMatchObject({
+      minimumDate: new Date(2027, 0, 15),
+      maximumDate: new Date(2027, 11, 30),
+    });
+  }
+  await manage(/Change the rent/, () => type('New monthly rent', '1550'), 'Save the new rent');
+  await manage(/Extend the lease/, () => press('Month to month', 'radio'), 'Extend lease');
+  await manage(/Void an invoice/, () => type('Reason', 'Free month'), 'Void invoice', 'Yes, void it');
+  await manage(/End the lease/, pickLastDay, 'End lease', 'Yes, end it');
+
+  expect(sent).toEqual([
+    ['changeRent', { leaseId, rentCents: 155000, from: '2027-03-01' }],
+    ['extend', { leaseId, endDate: null }],
+    ['voidInvoice', { leaseId, invoiceId: 'lease_2027-02', reason: 'Free month' }],
+    ['end', { leaseId, endDate: '2027-06-30' }],
+  ]);
+  await openScreen('Ledger', { leaseId });
+  expect(screen.getByRole('heading', { name: '2027' })).toBeOnTheScreen();
+  expect(screen.getByText('Balance $1,500.00')).toBeOnTheScreen();
+});
+
+test('a link that starts the app shows its invite to someone with no account', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(`doorsill://invite/${CODE}`);
+  await launchApp({ actions: { 'invites.preview': ({ code }) => code === CODE && offer } });
+
+  expect(await screen.findByText('Rosa Alvarez')).toBeOnTheScreen();
+  await press('Create an account to accept');
+  expect(screen.getByText('Create your account')).toBeOnTheScreen();
+});
+
+test('a link reaches the open app, and a pasted invite is accepted with one tap', async () => {
+  const actions = {
+    'invites.preview': async ({ code }) => (code === CODE ? offer : Promise.reject(invalidInvite())),
+    'invites.accept'() {
+      server.put('leases/lease', lease);
+      return { leaseId: 'lease' };
+    },
+  };
+  await launchApp({ uid: 'maya', records: USERS, actions });
+  const [, onLink] = Linking.addEventListener.mock.calls.findLast(([event]) => event === 'url');
+  await act(async () => onLink({ url: 'doorsill://invite/000000000000' }));
+  expect(await screen.findByText('This invite is no longer valid.')).toBeOnTheScreen();
+  await press('Continue');
+
+  getStringAsync.mockResolvedValue(`Accept it at ${LINK}.`);
+  for (const button of ['Enter an invite code', 'Paste', 'See the invite', 'Accept invite'])
+    await press(button);
+
+  expect(screen.getByTestId('balance')).toHaveTextContent('$1,500.00');
+});

@@ -6,9 +6,6 @@ import { runsUntil } from './rentSchedule.js';
 
 const overlap = (a, b) => runsUntil(a, b.startDate) && runsUntil(b, a.startDate);
 
-export const tenancyOn = ({ tenancies = [] }, date) =>
-  tenancies.find((tenancy) => overlap(tenancy, { startDate: date, endDate: date })) ?? null;
-
 export const withoutTenancy = ({ tenancies = [] }, lease) =>
   tenancies.filter(({ leaseId }) => leaseId !== lease.id);
 

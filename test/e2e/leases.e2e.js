@@ -5,6 +5,7 @@ import { expect, shown, test } from '../support/browser.js';
 import { pickFile } from '../support/documents.js';
 import { field, fillProperty, pick, tap } from '../support/landlord.js';
 import { fillDate, manage } from '../support/leaseScreens.js';
+import { enterPassword } from '../support/signIn.js';
 import { fillSignUp, signUp } from '../support/signUp.js';
 
 const NO_LONGER_VALID = ['This invite is no longer valid.', { exact: true }];
@@ -83,7 +84,7 @@ test('acceptance 2: a new tenant opens an invite and accepts it; home shows $1,5
   await expect(shown(maya, ...NO_LONGER_VALID)).toBeVisible();
 });
 
-test('an invite is shared, revoked and sent again, and a landlord joins as a tenant with the typed code', async ({
+test('an invite is shared, revoked and sent again, and another landlord types its code, signs in and joins', async ({
   world,
   openApp,
 }) => {
@@ -95,7 +96,7 @@ test('an invite is shared, revoked and sent again, and a landlord joins as a ten
     permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
   });
   await rosa.goto(`/leases/${leaseId}`);
-  await rosa.evaluate(() => Object.defineProperty(navigator, 'share', { value: undefined }) && null);
+  await rosa.evaluate(() => (navigator.share = undefined));
   await tap(rosa, 'Share');
   await expect
     .poll(() => rosa.evaluate(() => navigator.clipboard.readText()))
@@ -106,9 +107,11 @@ test('an invite is shared, revoked and sent again, and a landlord joins as a ten
   await field(rosa, 'Tenant email or phone').fill('(415) 555-0134');
   await tap(rosa, 'Send invite');
   await expect(shown(rosa, 'Invite sent')).toBeVisible();
+  await expect(shown(rosa, '(415) 555-0134')).toBeVisible();
   const [{ text }] = await world.services.sms.latest(1, ['+14155550134']);
 
-  const owen = await openApp(await world.signUp({ role: 'landlord', displayName: 'Owen Pryce' }));
+  const login = await world.signUp({ role: 'landlord', displayName: 'Owen Pryce' });
+  const owen = await openApp();
   await owen.goto('/join');
   await field(owen, 'Invite code or link').fill(inviteCode);
   await tap(owen, 'See the invite');
@@ -121,6 +124,8 @@ test('an invite is shared, revoked and sent again, and a landlord joins as a ten
       .toLowerCase(),
   );
   await tap(owen, 'See the invite');
+  await tap(owen, 'Sign in');
+  await enterPassword(owen, login);
   await tap(owen, 'Accept invite');
 
   await expect(owen.getByRole('tab', { name: 'Payments' })).toBeVisible();

@@ -11,7 +11,7 @@ export async function findInvite(context, code) {
   await atomically(context, (work) =>
     spendAllowance(work, context, {
       ...LOOK_UPS,
-      key: `invite look-ups by ${context.uid ?? context.ip}`,
+      key: `invite look-ups by ${context.pastSecondFactor ? context.uid : context.ip}`,
       message: 'That’s too many tries. Wait ten minutes, then try again.',
     }),
   );

@@ -1,6 +1,7 @@
 import { formatMoment } from '@doorsill/domain/calendar/format.js';
 import { formatInviteCode } from '@doorsill/domain/invites/code.js';
 import { inviteState, isUsable } from '@doorsill/domain/invites/validity.js';
+import { invitedAddress } from '@doorsill/domain/invites/wording.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button, Card, IconButton, Row, Text } from '../../../src/components';
@@ -92,7 +93,7 @@ export function InviteCard({ invite, lease }) {
   return (
     <Card>
       <View style={styles.heading}>
-        <Row {...look} detail={invite.address}>
+        <Row {...look} detail={invitedAddress(invite)}>
           <Text variant="caption">{note}</Text>
         </Row>
       </View>

@@ -1,5 +1,5 @@
 import { formatInviteCode } from '@doorsill/domain/invites/code.js';
-import { inviteText } from '@doorsill/domain/invites/wording.js';
+import { invitedAddress, inviteText } from '@doorsill/domain/invites/wording.js';
 import { resendInviteInput } from '@doorsill/domain/schemas/invites.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -52,7 +52,7 @@ export function useResendForm(invite) {
   const [id] = useState(newId);
   return useCheckedForm({
     schema: resendInviteInput,
-    defaultValues: { id, replacesId: invite.id, contact: invite.address },
+    defaultValues: { id, replacesId: invite.id, contact: invitedAddress(invite) },
     async onSubmit(input) {
       await resendInvite(input);
       navigation.popTo('Lease', { leaseId: invite.leaseId });

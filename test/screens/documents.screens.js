@@ -7,10 +7,7 @@ import { button, drawnPage, openDocuments, pickFile } from '../support/documents
 import { lockedPdf } from '../support/lockedPdf.js';
 import { capture } from './capture.js';
 
-const LONG_NAME = 'The Residences at Old Harbor Mill and Commercial Storage Yards, North Building 12'.slice(
-  0,
-  80,
-);
+const LONG_NAME = 'The Residences at Old Harbor Mill and Commercial Storage Yards, North Building 1';
 
 async function captureWhen(sign, name) {
   await expect(sign).toBeVisible();
@@ -50,7 +47,7 @@ test('a tenant’s documents', async ({ world, openApp }) => {
 
   await goOffline(page);
   await page.getByRole('radio', { name: 'Other' }).click();
-  await captureOpened(page, /House rules/, 'viewer-offline', shown(page, 'We couldn’t load this document'));
+  await captureOpened(page, /House rules/, 'viewer-offline', shown(page, 'This one needs a connection'));
   await button(page, 'Upload a document').click();
   await pickFile(button(page, /Choose a file/), 'Renters insurance.pdf', await makePdf());
   await captureWhen(button(page, 'Replace'), 'upload-offline');

@@ -2,6 +2,8 @@ import { clear, createStore, del, get, set } from 'idb-keyval';
 import { downloadFailure } from '../utils/fileErrors';
 import { revokeScratchUris } from './scratchUris';
 
+const FIRST_BYTE_MS = 25_000;
+
 const files = createStore('doorsill', 'files');
 const addresses = new Map();
 let untilErased = new AbortController();
@@ -13,8 +15,14 @@ export async function savedFileUri(key) {
   return addresses.get(key);
 }
 
-async function download(uri, options) {
-  const response = await fetch(uri, options).catch(() => null);
+/** A large file may take its time to arrive, but a server that never begins to answer is given up on. */
+async function download(uri, { headers, signal }) {
+  const silence = new AbortController();
+  const timer = setTimeout(() => silence.abort(), FIRST_BYTE_MS);
+  const response = await fetch(uri, { headers, signal: AbortSignal.any([signal, silence.signal]) }).catch(
+    () => null,
+  );
+  clearTimeout(timer);
   const blob = response?.ok && (await response.blob().catch(() => null));
   if (!blob) throw downloadFailure(response?.status);
   return blob;

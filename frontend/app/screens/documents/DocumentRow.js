@@ -29,7 +29,7 @@ function lookOf({ kind, group, source, sizeBytes, inForce, createdAt }, { invoic
   if (source?.type === 'authorization') return { icon: 'repeat-outline', details: [`Agreed ${day}`] };
   if (source) return { icon: 'stats-chart-outline', tone: 'underWay', details: [day, kept], kept };
   if (group === 'lease' && !inForce)
-    return { icon: 'time-outline', tone: 'soft', details: [`Earlier version of ${day}`, kept], kept };
+    return { icon: 'time-outline', tone: 'soft', details: ['Earlier version', day, kept], kept };
   return {
     icon: 'document-text-outline',
     tone: 'bad',

@@ -18,7 +18,11 @@ const labelOf = (group, role) =>
 
 function emptyStateFor({ role, group, search, upload }) {
   if (search)
-    return { icon: 'search', title: 'No documents match', message: 'Try a name, a month, a year or a unit.' };
+    return {
+      icon: 'search',
+      title: 'No documents match',
+      message: 'Try a title, a month, a year or a unit.',
+    };
   const nothing = { icon: 'document-text-outline', title: group ? 'Nothing here yet' : 'No documents yet' };
   if (!upload)
     return { ...nothing, message: 'Accept your landlord’s invite, and your lease and invoices appear here.' };

@@ -18,9 +18,20 @@ function Actions({ file }) {
   );
 }
 
-function Body({ file: { data, error, retry, progress }, title }) {
+function Body({ file: { data, error, retry, progress }, title, online }) {
   const color = useColor('brand');
   if (data) return <PdfViewer key={data.uri} uri={data.uri} label={title} />;
+  if (error?.reason === 'no_reply' && !online) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="waiting"
+        title="This one needs a connection"
+        message="It isn’t on this phone yet. Once you have opened it online, it stays."
+        action={{ label: 'Try again', kind: 'brand', icon: 'refresh', onPress: retry }}
+      />
+    );
+  }
   if (error) return <ErrorState what="this document" error={error} onRetry={retry} />;
   return (
     <EmptyState icon="document-text-outline" title="Getting your document">
@@ -43,7 +54,7 @@ export function PdfScreen({ file, drawn, children, ...bar }) {
           <OfflineNotice />
         </View>
       )}
-      <Body file={file} title={bar.title} />
+      <Body file={file} title={bar.title} online={online} />
       {children}
     </ScreenFrame>
   );

@@ -1,7 +1,5 @@
-import { withinZoomRange } from '../../utils/zoom';
 import { PDFJS_FOLDER } from './loadPdfjs';
-
-const REDRAW_AFTER_PINCH_MS = 300;
+import { controlZoom } from './pdfjsZoom';
 
 function createViewer(pdfjs, container, abortSignal) {
   const eventBus = new pdfjs.EventBus();
@@ -32,45 +30,35 @@ const startReading = (pdfjs, { uri, password }) =>
     wasmUrl: `${PDFJS_FOLDER}wasm/`,
   });
 
-/** Shows a PDF in `container`, drawing pages as they come into view. A zoom of 1 fits the page's width. */
+/** Shows a PDF in `container`, drawing pages as they come into view. */
 export function showWithPdfjs(pdfjs, container, { onPage, onZoom, onProblem, ...file }) {
   const closing = new AbortController();
   const { signal } = closing;
   const viewer = createViewer(pdfjs, container, signal);
   const reading = startReading(pdfjs, file);
-  let fittingScale;
-
-  function zoomTo(zoom, options) {
-    viewer.updateScale({
-      scaleFactor: (withinZoomRange(zoom) * fittingScale) / viewer.currentScale,
-      ...options,
-    });
-    onZoom(withinZoomRange(zoom));
-  }
-
-  const onPinching = (origin, before, after) =>
-    zoomTo((viewer.currentScale / fittingScale) * (after / before), {
-      origin,
-      drawingDelay: REDRAW_AFTER_PINCH_MS,
-    });
+  const report = (error) =>
+    signal.aborted || onProblem(error?.name === 'PasswordException' ? 'password' : 'damaged');
+  let zoomTo;
 
   viewer.eventBus.on('pagechanging', ({ pageNumber }) => onPage(pageNumber, viewer.pagesCount));
   viewer.eventBus.on('pagesinit', () => {
-    viewer.currentScaleValue = 'page-width';
-    fittingScale = viewer.currentScale;
-    new pdfjs.TouchManager({ container, onPinching, signal });
+    zoomTo = controlZoom(pdfjs, viewer, { onZoom, signal });
+    container.scrollTop = 0;
     onPage(1, viewer.pagesCount);
   });
 
-  reading.promise.then(
-    (pdf) => signal.aborted || [viewer, viewer.linkService].forEach((part) => part.setDocument(pdf)),
-    (error) => signal.aborted || onProblem(error.name === 'PasswordException' ? 'password' : 'damaged'),
-  );
+  function show(pdf) {
+    if (signal.aborted) return;
+    viewer.setDocument(pdf);
+    viewer.linkService.setDocument(pdf);
+    return viewer.pagesPromise;
+  }
+  reading.promise.then(show).catch(report);
 
   function close() {
     viewer.setDocument(null);
     closing.abort();
     reading.destroy();
   }
-  return { zoomTo, close };
+  return { zoomTo: (zoom) => zoomTo(zoom), close };
 }

@@ -14,7 +14,14 @@ const { lease } = paperLease({
   timeZone: 'America/New_York',
   rentChanges: [],
 });
-const method = { id: 'bank', userId: 'maya', kind: 'bank', label: 'Checking •• 6789', status: 'ready', createdAt: 1 };
+const method = {
+  id: 'bank',
+  userId: 'maya',
+  kind: 'bank',
+  label: 'Checking •• 6789',
+  status: 'ready',
+  createdAt: 1,
+};
 
 const ON_THE_28TH = {
   leaseId: lease.id,
@@ -25,12 +32,19 @@ const ON_THE_28TH = {
   nextRunDate: '2027-02-28',
   triedPeriods: [],
   updatedAt: 2,
-  authorization: { agreedAt: Date.parse('2027-01-29T15:00Z'), feeSchedule: STANDARD_FEES, documentId: 'agreed' },
+  authorization: {
+    agreedAt: Date.parse('2027-01-29T15:00Z'),
+    feeSchedule: STANDARD_FEES,
+    documentId: 'agreed',
+  },
 };
 
 function quote({ day }) {
   const autopay = server.records['autopays/own'];
-  return { ...quoteAutopay({ lease, autopay, method, day, feeSchedule: STANDARD_FEES, today: '2027-01-29' }), digest: `day ${day}` };
+  return {
+    ...quoteAutopay({ lease, autopay, method, day, feeSchedule: STANDARD_FEES, today: '2027-01-29' }),
+    digest: `day ${day}`,
+  };
 }
 
 async function press(role, name) {

@@ -1,7 +1,7 @@
 import { givenAutopay } from '../../dev/scenarios/autopay.js';
 import { changeFees, givenMethod, pay } from '../../dev/scenarios/payments.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
-import { button, dropRequest, givenRentDue, intercept } from '../support/paying.js';
+import { button, givenRentDue, intercept } from '../support/paying.js';
 import { capture } from './capture.js';
 
 const shooting = (page) => async (state, text) => {
@@ -10,6 +10,14 @@ const shooting = (page) => async (state, text) => {
   await capture(page, `autopay/${state}`);
 };
 
+function failOnTheServer(route) {
+  const details = { reason: 'server', message: 'Something went wrong on our side. Try again.' };
+  return route.fulfill({
+    status: 500,
+    json: { error: { status: 'INTERNAL', message: details.message, details } },
+  });
+}
+
 const day = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
 
 test('setting up autopay', async ({ world, openApp }) => {
@@ -17,7 +25,7 @@ test('setting up autopay', async ({ world, openApp }) => {
   const page = await openApp(tenant);
   const shoot = shooting(page);
 
-  const stopFailing = await intercept(page, 'autopay.quote', dropRequest);
+  const stopFailing = await intercept(page, 'autopay.quote', failOnTheServer);
   await page.goto(`/autopay/${leaseId}`);
   await button(page, 'Try again').scrollIntoViewIfNeeded();
   await shoot('error', 'We couldn’t load the next payments');

@@ -13,9 +13,12 @@ export function feeUnder({ basisPoints, fixedCents, capCents }, amountCents) {
   return Math.min(Number(share) + fixedCents, capCents ?? Infinity);
 }
 
+const formats = {};
+
 export function localTime(moment, timeZone) {
   // Swedish writes a moment as 2027-01-31 09:00:00.
-  const [date, time] = new Date(moment).toLocaleString('sv', { timeZone }).split(' ');
+  formats[timeZone] ??= new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+  const [date, time] = formats[timeZone].format(moment).split(' ');
   return { date, day: Number(date.slice(8)), hour: Number(time.slice(0, 2)) };
 }
 

@@ -27,7 +27,7 @@ export const ONCE_FAULTS_STOP = {
   'the balance is the rent less what arrived': balanceIsRight,
 };
 
-async function readRecords({ world, processor, state, now }, book) {
+async function readRecords({ world, processor, state, now }, book, allCharges) {
   const { leaseId } = book;
   const [lease, invoices, entries, payments, autopays] = await Promise.all([
     world.read(`leases/${leaseId}`),
@@ -43,7 +43,7 @@ async function readRecords({ world, processor, state, now }, book) {
     autopays,
     invoices: invoices.sort((a, b) => a.dueDate.localeCompare(b.dueDate)),
     entries: entries.sort((a, b) => a.sequence - b.sequence),
-    charges: (await processor.listCharges()).filter(({ customerId }) => customerId === customer.id),
+    charges: allCharges.filter(({ customerId }) => customerId === customer.id),
     feeHistory: state.feeHistory,
     today: localTime(now, book.timeZone).date,
     now,
@@ -52,7 +52,8 @@ async function readRecords({ world, processor, state, now }, book) {
 
 /** Holds each lease's records to `invariants`, and throws for the first that is broken. */
 export async function audit(turn, invariants, books = turn.state.books) {
-  for (const records of await Promise.all(books.map((book) => readRecords(turn, book)))) {
+  const charges = books.length > 0 && (await turn.processor.listCharges());
+  for (const records of await Promise.all(books.map((book) => readRecords(turn, book, charges)))) {
     for (const [name, check] of Object.entries(invariants)) {
       try {
         check(records);

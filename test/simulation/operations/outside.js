@@ -24,9 +24,6 @@ function refund({ processor, dice, now }, { paymentId, payoutCents, refunds }) {
   );
 }
 
-const answerCheck = ({ processor, dice }, { nextAction }) =>
-  processor.answerCheck(nextAction.clientSecret, { approved: dice.chance(0.7) });
-
 async function replayEvent({ processor, dice }) {
   const event = dice.pick(await processor.listEvents());
   return Boolean(event) && processor.resend(event.id);
@@ -67,7 +64,6 @@ export default {
     run: onACharge(['processing', 'succeeded'], bounce),
   },
   'refund at the processor': { weight: 1, canCrash: true, run: onACharge(['succeeded'], refund) },
-  'answer a bank’s extra check': {
     weight: 30,
     canCrash: true,
     run: onACharge(['needs_action'], answerCheck),

@@ -43,11 +43,15 @@ async function preview({ world, dice, book, state }) {
 }
 
 /** Waits for every confirm, so that none is still running when the next operation starts. */
-async function confirmTogether({ book }, previews) {
+async function confirmTogether({ book, dice, processor }, previews) {
   for (const shown of previews) book.confirmed.set(shown.id, shown);
   const calls = previews.map(({ id }) => book.tenant.call('payments.confirm', { previewId: id }));
   await Promise.allSettled(calls);
-  await Promise.all(calls);
+  const [{ id }] = await Promise.all(calls);
+
+  const check = (await processor.getCharge(id))?.nextAction;
+  if (check && dice.chance(0.7))
+    await processor.answerCheck(check.clientSecret, { approved: dice.chance(0.7) });
 }
 
 /** Those who rely on autopay seldom pay by hand. */

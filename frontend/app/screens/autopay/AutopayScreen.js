@@ -53,7 +53,7 @@ export function AutopayScreen({ route }) {
             icon="flag-outline"
             tone="soft"
             title="This lease has ended"
-            message="Autopay is off and will charge nothing more. You can pay anything that is still owed from Home."
+            message="Autopay is off and will charge nothing more. Anything still owed is on Home."
           />
         )}
       </Loaded>

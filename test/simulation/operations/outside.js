@@ -64,10 +64,6 @@ export default {
     run: onACharge(['processing', 'succeeded'], bounce),
   },
   'refund at the processor': { weight: 1, canCrash: true, run: onACharge(['succeeded'], refund) },
-    weight: 30,
-    canCrash: true,
-    run: onACharge(['needs_action'], answerCheck),
-  },
   'change the fees': { weight: 1, run: setFees },
   'pause or resume payouts': { weight: 2, run: togglePayouts },
 };

@@ -1,7 +1,8 @@
+import { within } from '../properties/scope.js';
+
 /** The filters that find the leases an announcement reaches: those still running that a tenant has joined. */
 export const audienceFilters = (landlordId, propertyId) => [
-  ['landlordId', '==', landlordId],
-  ['propertyId', '==', propertyId],
+  ...within({ landlordId, propertyId }),
   ['status', '==', 'active'],
   ['inviteStatus', '==', 'accepted'],
 ];

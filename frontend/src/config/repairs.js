@@ -12,7 +12,12 @@ export const CATEGORY_LOOKS = {
 export const URGENCY_LOOKS = {
   low: { label: 'Can wait', icon: 'leaf', tone: 'soft', detail: 'Whenever it’s convenient' },
   normal: { label: 'Normal', icon: 'calendar', tone: 'brand', detail: 'In the next few days' },
-  urgent: { label: 'Urgent', icon: 'flash', tone: 'bad', detail: 'It’s unsafe, or causing damage' },
+  urgent: {
+    label: 'Urgent',
+    icon: 'flash',
+    tone: 'bad',
+    detail: 'Unsafe, or causing damage. For fire or gas, call 911 first.',
+  },
 };
 
 export const STILL_A_PROBLEM = { label: 'Still a problem', icon: 'alert-circle', tone: 'bad' };

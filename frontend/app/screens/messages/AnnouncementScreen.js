@@ -1,22 +1,29 @@
 import { counted } from '@doorsill/domain/words.js';
-import { Banner, Button, EmptyState, Loaded, Row, RowCard, Screen } from '../../../src/components';
+import { EmptyState, Row, RowCard, Screen } from '../../../src/components';
 import { FormField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useGoBack } from '../../../src/components/shell/TopBar';
-import { useAnnouncement } from '../../../src/hooks/messages/useAnnouncement';
-import { useOnline } from '../../../src/hooks/useOnline';
+import { WhenLoaded } from '../../../src/components/WhenLoaded';
+import { useAnnouncementForm, useAudience } from '../../../src/hooks/messages/useAnnouncement';
 
-function Announcement({ form, property, leaseCount }) {
-  if (leaseCount === 0) {
-    return (
+const TITLE = 'Announcement';
+
+function NoAudience({ property }) {
+  return (
+    <Screen title={TITLE} subtitle={property.name}>
       <EmptyState
         icon="megaphone-outline"
         title="No one to tell yet"
         message={`Once a tenant of ${property.name} accepts your invite, you can write to everyone there at once.`}
       />
-    );
-  }
+    </Screen>
+  );
+}
+
+function AnnouncementForm({ property, leaseCount }) {
+  const form = useAnnouncementForm({ property, leaseCount }, useGoBack());
   return (
-    <>
+    <FormScreen title={TITLE} subtitle={property.name} form={form} submit={{ label: 'Send announcement' }}>
       <RowCard>
         <Row
           icon="megaphone-outline"
@@ -33,26 +40,16 @@ function Announcement({ form, property, leaseCount }) {
         hint="Each lease gets it in its own conversation. Tenants don’t see who else got it, or each other’s replies."
         multiline
       />
-      <Banner tone="bad" message={form.problem} />
-    </>
+    </FormScreen>
   );
 }
 
 export function AnnouncementScreen({ route: { params } }) {
-  const { audience, form } = useAnnouncement(params.propertyId, useGoBack());
-  const send = (
-    <Button label="Send announcement" busy={form.busy} disabled={!useOnline()} onPress={form.submit} />
-  );
   return (
-    <Screen
-      title="Announcement"
-      subtitle={audience.data?.property.name}
-      offlineNote="An announcement needs a connection."
-      footer={audience.data?.leaseCount > 0 && send}
-    >
-      <Loaded from={audience} what="this property" rows={1}>
-        {(data) => <Announcement form={form} {...data} />}
-      </Loaded>
-    </Screen>
+    <WhenLoaded title={TITLE} from={useAudience(params.propertyId)} what="this property" rows={1}>
+      {(audience) =>
+        audience.leaseCount > 0 ? <AnnouncementForm {...audience} /> : <NoAudience {...audience} />
+      }
+    </WhenLoaded>
   );
 }

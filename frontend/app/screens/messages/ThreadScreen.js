@@ -17,7 +17,7 @@ import { Composer } from './Composer';
 
 function titlesFor(lease, uid) {
   if (!lease) return { title: 'Messages' };
-  const who = lease.tenantIds.length > 1 ? 'Landlord and roommates' : 'Landlord';
+  const who = lease.tenantIds.length > 1 ? 'With roommates' : 'Landlord';
   return {
     title: otherSideOf(lease, uid),
     subtitle: lease.landlordId === uid ? placeOf(lease) : `${who} · ${unitName(lease.unitLabel)}`,

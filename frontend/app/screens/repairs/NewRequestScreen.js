@@ -1,6 +1,8 @@
 import { placeOf } from '@doorsill/domain/words.js';
-import { Banner, Button, RadioRow, RowCard, Screen } from '../../../src/components';
+import { useState } from 'react';
+import { RadioRow, RowCard } from '../../../src/components';
 import { FieldFrame, FormField, SelectField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { CATEGORY_LOOKS, optionsOf, URGENCY_LOOKS } from '../../../src/config/repairs';
 import { useNewRequest } from '../../../src/hooks/repairs/useNewRequest';
 import { PhotosField } from './PhotosField';
@@ -28,33 +30,23 @@ function UrgencyField({ label, value, onChange }) {
   );
 }
 
-function RequestForm({ lease, route, navigation }) {
+function RequestForm({ leaseInView, route, navigation }) {
+  // A tapped notice can put another lease in view. The request stays with the one that it was begun for.
+  const [lease] = useState(leaseInView);
   const { form, photos } = useNewRequest({
     leaseId: lease.id,
     category: route.params?.category,
     onQueued: () => navigation.navigate('Tabs', { screen: 'Repairs' }, { pop: true }),
   });
-  const [category, urgency] = form.watch(['category', 'urgency']);
-  const { example } = CATEGORY_LOOKS[category] ?? CATEGORY_LOOKS.plumbing;
+  const { example } = CATEGORY_LOOKS[form.watch('category')] ?? CATEGORY_LOOKS.plumbing;
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={TITLE}
       subtitle={placeOf(lease)}
       offlineNote="Your request is sent once you’re back online."
-      footer={
-        <>
-          {urgency === 'urgent' && (
-            <Banner
-              tone="waiting"
-              icon="call-outline"
-              message="For a fire, a gas smell or danger to anyone, call 911 first."
-            />
-          )}
-          <Banner tone="bad" message={form.problem} />
-          <Button label="Submit request" busy={form.busy} disabled={photos.busy} onPress={form.submit} />
-        </>
-      }
+      submit={{ label: 'Submit request', disabled: photos.busy }}
     >
       <FormField form={form} name="category" as={SelectField} label="Category" options={CATEGORIES} />
       <FormField form={form} name="title" label="Title" placeholder={`For example: ${example}`} />
@@ -67,10 +59,12 @@ function RequestForm({ lease, route, navigation }) {
       />
       <FormField form={form} name="photoKeys" as={PhotosField} {...photos} />
       <FormField form={form} name="urgency" as={UrgencyField} label="Urgency" />
-    </Screen>
+    </FormScreen>
   );
 }
 
 export const NewRequestScreen = (props) => (
-  <WithCurrentLease title={TITLE}>{(lease) => <RequestForm lease={lease} {...props} />}</WithCurrentLease>
+  <WithCurrentLease title={TITLE}>
+    {(lease) => <RequestForm leaseInView={lease} {...props} />}
+  </WithCurrentLease>
 );

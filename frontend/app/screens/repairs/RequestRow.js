@@ -15,28 +15,45 @@ export function RequestHeading({ request, ...row }) {
   return <Row icon={icon} tone={tone} title={request.title} detail={label} {...row} />;
 }
 
-export function RequestRow({ request, ...row }) {
+/** A refused request shows its description too, so that the words can be copied before it is discarded. */
+function UnsentRequestRow({ request }) {
+  const { outboxItem, description } = request;
+  return (
+    <RequestHeading request={request}>
+      {outboxItem.state === 'refused' && description !== '' && (
+        <Text variant="caption" tone="text" selectable>
+          {description}
+        </Text>
+      )}
+      <OutboxStatus item={outboxItem} />
+    </RequestHeading>
+  );
+}
+
+export function RequestRow({ request, detail = CATEGORY_LOOKS[request.category].label }) {
   const { navigate } = useNavigation();
   const today = useToday();
+  if (request.outboxItem) return <UnsentRequestRow request={request} />;
 
-  if (request.outboxItem) {
-    return (
-      <RequestHeading request={request} lines={2}>
-        <OutboxStatus item={request.outboxItem} />
-      </RequestHeading>
-    );
-  }
   return (
     <RequestHeading
       request={request}
       lines={2}
+      detail=""
+      accessory={false}
       onPress={() => navigate('Request', { requestId: request.id })}
-      {...row}
     >
-      <View style={styles.standing}>
+      <View style={styles.about}>
+        <Text variant="caption" numberOfLines={2} style={styles.detail}>
+          {detail}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          {recentMoment(request.updatedAt, today)}
+        </Text>
+      </View>
+      <View style={styles.chips}>
         <Chip {...(request.stillAProblem ? STILL_A_PROBLEM : STATUSES.request[request.status])} />
         {request.open && request.urgency === 'urgent' && <Chip {...URGENCY_LOOKS.urgent} />}
-        <Text variant="caption">{recentMoment(request.updatedAt, today)}</Text>
       </View>
     </RequestHeading>
   );
@@ -45,9 +62,11 @@ export function RequestRow({ request, ...row }) {
 /** A landlord needs to know where, more than what kind. */
 export function PlacedRequestRow({ request }) {
   const { data: lease } = useLease(request.leaseId);
-  return <RequestRow request={request} {...(lease && { detail: placeOf(lease) })} />;
+  return <RequestRow request={request} detail={lease && placeOf(lease)} />;
 }
 
 const styles = StyleSheet.create({
-  standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 5 },
+  about: { flexDirection: 'row', gap: 8 },
+  detail: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 5 },
 });

@@ -9,12 +9,30 @@ import { RequestHeading } from './RequestRow';
 import { Timeline } from './Timeline';
 import { Tracker } from './Tracker';
 
+const SHORT_TITLE = 24;
+
 function afterStillAProblem({ reopened }, isLandlord) {
   if (reopened)
     return `It has been reopened once already, so more work needs a new request${isLandlord ? ' from your tenant' : ''}.`;
   return isLandlord
     ? 'Reopen the request to track the rest of the work.'
     : 'Your landlord has been told, and can reopen it.';
+}
+
+/** The urgency stands beside a short title, and under a long one that needs the whole width. */
+function Heading({ request }) {
+  const urgency = <Chip {...URGENCY_LOOKS[request.urgency]} />;
+  return (
+    <View style={styles.heading}>
+      {request.title.length <= SHORT_TITLE ? (
+        <RequestHeading request={request} trailing={urgency} />
+      ) : (
+        <RequestHeading request={request}>
+          <View style={styles.under}>{urgency}</View>
+        </RequestHeading>
+      )}
+    </View>
+  );
 }
 
 function Details({ request, lease, isLandlord }) {
@@ -30,9 +48,7 @@ function Details({ request, lease, isLandlord }) {
         />
       )}
       <Card>
-        <View style={styles.heading}>
-          <RequestHeading request={request} trailing={<Chip {...URGENCY_LOOKS[request.urgency]} />} />
-        </View>
+        <Heading request={request} />
         {request.description !== '' && <Text selectable>{request.description}</Text>}
         {request.photoKeys.length > 0 && <PhotoStrip photoKeys={request.photoKeys} />}
       </Card>
@@ -60,4 +76,7 @@ export function RequestScreen({ route: { params } }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginVertical: -11 } });
+const styles = StyleSheet.create({
+  heading: { marginVertical: -11 },
+  under: { alignItems: 'flex-start', marginTop: 5 },
+});

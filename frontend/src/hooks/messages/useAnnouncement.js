@@ -9,19 +9,19 @@ import { useCreatingCall } from '../useCreatingCall';
 import { joinRecords, useRecords } from '../useRecords';
 import { useUid } from '../useSession';
 
-/** `audience` is a result of `useRecords` for `{ property, leaseCount }`. */
-export function useAnnouncement(propertyId, onSent) {
-  const announce = useCreatingCall('messages.announce');
-  const audience = joinRecords(
+/** A result of `useRecords` for `{ property, leaseCount }`. */
+export const useAudience = (propertyId) =>
+  joinRecords(
     [useRecords(propertyById(propertyId)), useRecords(audienceCount(useUid(), propertyId))],
     (property, { count }) => ({ property, leaseCount: count }),
   );
 
-  const form = useCheckedForm({
+export function useAnnouncementForm({ property, leaseCount }, onSent) {
+  const announce = useCreatingCall('messages.announce');
+  return useCheckedForm({
     schema: announcementForm,
     defaultValues: { text: '' },
     async onSubmit({ text }) {
-      const { property, leaseCount } = audience.data;
       const sure = await confirm({
         title: `Send to ${counted(leaseCount, 'lease')}?`,
         message: `Every current tenant of ${property.name} gets it. It can’t be edited or taken back.`,
@@ -30,11 +30,9 @@ export function useAnnouncement(propertyId, onSent) {
         icon: 'megaphone-outline',
       });
       if (!sure) return;
-      const sent = await announce({ propertyId, text });
+      const sent = await announce({ propertyId: property.id, text });
       toast(`Announcement sent to ${counted(sent.leaseCount, 'lease')}.`);
       onSent();
     },
   });
-
-  return { audience, form };
 }

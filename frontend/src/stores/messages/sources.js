@@ -1,4 +1,5 @@
 import { audienceFilters } from '@doorsill/domain/messages/audience.js';
+import { within } from '@doorsill/domain/properties/scope.js';
 
 const PAGE_SIZE = 20;
 
@@ -7,10 +8,9 @@ export const threadOf = (leaseId) => ({ doc: `threads/${leaseId}` });
 export const threadsOfLandlord = (uid, { unreadOnly, propertyId }, pageSize = PAGE_SIZE) => ({
   collection: 'threads',
   where: [
-    ['landlordId', '==', uid],
-    unreadOnly && ['unreadBy', 'array-contains', uid],
-    propertyId && ['propertyId', '==', propertyId],
-  ].filter(Boolean),
+    ...within({ landlordId: uid, propertyId }),
+    ...(unreadOnly ? [['unreadBy', 'array-contains', uid]] : []),
+  ],
   orderBy: [['updatedAt', 'desc']],
   pageSize,
 });

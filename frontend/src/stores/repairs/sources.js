@@ -1,13 +1,12 @@
+import { within } from '@doorsill/domain/properties/scope.js';
+
 const PAGE_SIZE = 20;
 const NEWEST_FIRST = ['updatedAt', 'desc'];
 
 /** A `scope` is `{ leaseId }` for a tenant, and `{ landlordId }` with perhaps a `propertyId` for a landlord. */
 const requestsIn = (scope, open) => ({
   collection: 'requests',
-  where: [
-    ...Object.entries(scope).flatMap(([field, value]) => (value ? [[field, '==', value]] : [])),
-    ['open', '==', open],
-  ],
+  where: [...(scope.leaseId ? [['leaseId', '==', scope.leaseId]] : within(scope)), ['open', '==', open]],
 });
 
 /** A landlord's open requests come urgent first. */

@@ -1,0 +1,219 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import { AppState, Image } from 'react-native';
+import { paperLease } from '../support/paperLease';
+import { lease as namedLease } from '../support/samplePapers';
+import { adapters } from './support/adapters';
+import { disk } from './support/fakeFileSystem';
+import { fakeFirebase, server } from './support/fakeServer';
+import { launchApp, openScreen, settle } from './support/launchApp';
+
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const NOW = adapters.clock.now();
+const ORIGINAL = 'file:///cache/ImagePicker/original.heic';
+const REDRAWN = 'file:///cache/ImageManipulator/redrawn.jpg';
+const OF_THE_LEASE = { leaseId: 'lease', landlordId: 'rosa', propertyId: 'alder' };
+
+const records = {
+  'users/maya': { displayName: 'Maya Okafor', roles: ['tenant'] },
+  'users/rosa': { displayName: 'Rosa Alvarez', roles: ['landlord'] },
+  'properties/alder': {
+    landlordId: 'rosa',
+    name: 'Alder Court',
+    type: 'apartment',
+    archived: false,
+    unitCount: 1,
+  },
+  'leases/lease': {
+    ...paperLease().lease,
+    ...namedLease,
+    ...OF_THE_LEASE,
+    propertyType: 'apartment',
+    memberIds: ['rosa', 'maya'],
+    inviteStatus: 'accepted',
+  },
+  'threads/lease': {
+    ...OF_THE_LEASE,
+    lastMessage: { senderId: 'rosa', preview: 'Welcome!' },
+    unread: { maya: 1, rosa: 0 },
+    unreadBy: ['maya'],
+    updatedAt: 1000,
+  },
+  'threads/lease/messages/first': { senderId: 'rosa', text: 'Welcome!', photoKey: null, sentAt: 1000 },
+  'requests/tap': {
+    ...OF_THE_LEASE,
+    authorId: 'maya',
+    title: 'Kitchen tap leaks',
+    description: '',
+    category: 'plumbing',
+    urgency: 'urgent',
+    status: 'submitted',
+    open: true,
+    photoKeys: ['lease/maya/tap.jpg'],
+    history: [{ status: 'submitted', text: '', sequence: 1, createdAt: NOW }],
+    sequence: 1,
+    updatedAt: NOW,
+  },
+};
+
+async function press(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+  await settle();
+}
+
+async function addPhoto(source) {
+  await press('Add photo');
+  await press(source);
+}
+
+/** A photo whose file is landscape and which stands 3024 by 4536 once decoded. */
+function givenPickedPhoto(fileSize = 5_000_000) {
+  disk.set(ORIGINAL, Buffer.from('with a location'));
+  const image = {
+    width: 3024,
+    height: 4536,
+    release: jest.fn(),
+    saveAsync: jest.fn(async () => disk.set(REDRAWN, Buffer.from('only pixels')) && { uri: REDRAWN }),
+  };
+  const context = { resize: jest.fn(() => context), renderAsync: async () => image, release: jest.fn() };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  for (const launch of [launchCameraAsync, launchImageLibraryAsync]) {
+    launch
+      .mockReset()
+      .mockResolvedValue({ assets: [{ uri: ORIGINAL, width: 4536, height: 3024, fileSize }] });
+  }
+  return { context, image };
+}
+
+test('a camera photo is resized by its upright size, and only the redrawn bytes are kept and sent', async () => {
+  const create = jest.fn();
+  const { context, image } = givenPickedPhoto();
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  adapters.mediaStore.put = jest.fn(async () => {});
+  await launchApp({ uid: 'maya', records, actions: { 'repairs.create': create } });
+
+  await openScreen('Repairs');
+  await press('Pests');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Ants');
+  await addPhoto('Take a photo');
+  await press('Submit request');
+
+  await waitFor(() => expect(create).toHaveBeenCalledTimes(1));
+  expect(launchCameraAsync).toHaveBeenCalledWith({ mediaTypes: ['images'], quality: 1, exif: false });
+  expect(context.resize).toHaveBeenCalledWith({ width: 1067, height: 1600 });
+  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
+  expect(context.release).toHaveBeenCalled();
+  const [{ uri, fileId }] = adapters.mediaStore.put.mock.calls[0];
+  expect(String(disk.get(uri))).toBe('only pixels');
+  expect([disk.has(ORIGINAL), disk.has(REDRAWN)]).toEqual([false, false]);
+  expect(create.mock.calls[0][0]).toMatchObject({
+    title: 'Ants',
+    category: 'pests',
+    photoKeys: [`lease/maya/${fileId}.jpg`],
+  });
+});
+
+test('denied access links to Settings, a photo over 40 MB is refused, and the request goes without', async () => {
+  const create = jest.fn();
+  givenPickedPhoto(40 * 1024 * 1024 + 1);
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await launchApp({ uid: 'maya', records, actions: { 'repairs.create': create } });
+  await openScreen('NewRequest', { category: 'locks' });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Key sticks');
+
+  await addPhoto('Take a photo');
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+
+  launchImageLibraryAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await addPhoto('Choose from library');
+  await screen.findByText(/Doorsill can’t use your photos/);
+
+  await addPhoto('Choose from library');
+  await screen.findByText(/That photo is over 40 MB/);
+  expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
+    allowsMultipleSelection: true,
+    selectionLimit: 3,
+  });
+
+  await press('Submit request');
+  await waitFor(() => expect(create.mock.calls).toMatchObject([[{ title: 'Key sticks', photoKeys: [] }]]));
+});
+
+test('a landlord views a photo, repeats a move whose reply was lost, and announces', async () => {
+  const announce = jest.fn(() => ({ leaseCount: 1 }));
+  const move = jest.fn().mockImplementationOnce(() => {
+    server.put('requests/tap', { ...records['requests/tap'], status: 'resolved', open: false });
+    throw new Error('timeout');
+  });
+  adapters.mediaStore.url = async () => disk.set(REDRAWN, Buffer.from('the tap')) && REDRAWN;
+  await launchApp({ uid: 'rosa', records, actions: { 'repairs.move': move, 'messages.announce': announce } });
+
+  await openScreen('Repairs');
+  await press(/Kitchen tap leaks/);
+  await press('Photo');
+  await press('Zoom in');
+  expect(String(disk.get(screen.UNSAFE_getAllByType(Image).at(-1).props.source.uri))).toBe('the tap');
+  await press('Close');
+
+  await press('Update status');
+  await press(/Resolved/, 'radio');
+  await press('Mark resolved');
+  await press('Mark resolved');
+  expect(move.mock.calls).toEqual(Array(2).fill([{ ...move.mock.calls[0][0], status: 'resolved' }]));
+
+  await openScreen('Messages');
+  await press(/New announcement/);
+  fireEvent.changeText(await screen.findByLabelText('Announcement'), 'No water at noon.');
+  await press('Send announcement');
+  await press('Send now');
+  expect(announce.mock.calls).toMatchObject([[{ propertyId: 'alder', text: 'No water at noon.' }]]);
+});
+
+test('a thread is marked read only while it can be seen', async () => {
+  AppState.currentState = 'background';
+  await launchApp({ uid: 'maya', records });
+  await press('Messages, 1 unread', 'tab');
+  await press(/^Rosa Alvarez, 1 unread/);
+  expect(server.records['threads/lease/markers/maya']).toBeUndefined();
+
+  AppState.currentState = 'active';
+  await act(async () => AppState.addEventListener.mock.lastCall[1]('active'));
+  await waitFor(() => expect(server.records['threads/lease/markers/maya'].readAt).toBeGreaterThan(1000));
+});
+
+test('a double tap sends one message, and a refused one says why and can be retried', async () => {
+  await launchApp({ uid: 'maya', records });
+  await openScreen('Thread', { leaseId: 'lease' });
+  for (const operation of ['write', 'read'])
+    jest.spyOn(fakeFirebase, operation).mockRejectedValueOnce({ code: 'permission-denied' });
+
+  fireEvent.changeText(screen.getByLabelText('Message'), ' Thank you! ');
+  const send = screen.getByRole('button', { name: 'Send' });
+  await act(async () => [send, send].forEach((button) => fireEvent.press(button)));
+  await screen.findByText('You’re no longer part of this conversation.');
+  await press('Retry');
+
+  expect(Object.values(server.records).filter(({ senderId }) => senderId === 'maya')).toEqual([
+    {
+      id: expect.any(String),
+      threadId: 'lease',
+      senderId: 'maya',
+      text: 'Thank you!',
+      photoKey: null,
+      sentAt: expect.any(Number),
+    },
+  ]);
+});

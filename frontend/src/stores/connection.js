@@ -21,7 +21,19 @@ function change(fields) {
   if (inSync || wasInSync) syncStore.setState({ syncedAt: clock.now() });
 }
 
-export const noteServerAnswering = (answering) => change({ answering });
+// A failed call makes Firestore reconnect. Were that blip to count, coming back would repeat the call without end.
+const BLIP_MS = 2000;
+let silence = null;
+
+export function noteServerAnswering(answering) {
+  if (answering) {
+    clearTimeout(silence);
+    silence = null;
+    change({ answering });
+  } else {
+    silence ??= setTimeout(() => change({ answering }), BLIP_MS);
+  }
+}
 
 export const onBackOnline = (listener) =>
   connectionStore.subscribe((state, before) => isOnline(state) && !isOnline(before) && listener());

@@ -35,7 +35,7 @@ function LeaseOverview({ lease }) {
       <BalanceBlock lease={lease} />
       <PushPrompt hasLease />
       <RowCard>
-        {lease.status === 'active' && <AutopayRow lease={lease} />}
+        {(lease.status === 'active' || lease.balanceCents > 0) && <AutopayRow lease={lease} />}
         <UpcomingRow lease={lease} />
       </RowCard>
       <OpenCharges lease={lease} />

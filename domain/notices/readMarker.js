@@ -6,7 +6,7 @@ import { HOUR } from '../durations.js';
 const COUNTED = 10;
 const MAX_READ_IDS = 200;
 
-// A sweep stamps all its notices with the time at which it began, so one can arrive after a newer one.
+// A notice is stamped when its work begins, so one from a slow sweep can arrive after a newer one.
 const OUT_OF_ORDER = HOUR;
 
 export const NOTHING_READ = { readUpTo: 0, readIds: [] };

@@ -56,6 +56,11 @@ test('an emailed reminder waits out sign-in and opens Pay in the tenant’s role
   await panel.goto(SERVICES_URL);
   const email = panel.getByTitle(REMINDER).contentFrame();
   await expect(email.getByText('for Café & Söhne <A/B> · Unit 2B')).toBeVisible();
+  await panel.getByLabel('SMS is down').click();
+  await expect.poll(() => world.services.sms.isDown()).toBe(true);
+  await panel.getByLabel('Recipient').fill('sam lee');
+  await button(panel, 'Filter').click();
+  await expect(panel.getByTitle('Invite accepted')).toBeHidden();
   const opening = panel.context().waitForEvent('page');
   await email.getByRole('link', { name: 'See the fee and pay' }).click();
 

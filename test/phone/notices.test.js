@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { AppState, Platform } from 'react-native';
+import { RemindButton } from '../../frontend/app/screens/notices/RemindButton';
 import * as tray from '../../frontend/src/services/tray';
 import { unregisterDevice } from '../../frontend/src/stores/notices/device';
 import { watchLogin } from '../../frontend/src/stores/session';
@@ -154,6 +155,28 @@ test('permission is asked for on a tap, and a refusal leads to settings until it
 
   await press('checkbox', 'Reminders: Text');
   expect(server.records['preferences/sam'].sms).toEqual(['reminders']);
+});
+
+test('a reminder that cannot be sent says why, and can be tried again', async () => {
+  const invoice = {
+    label: 'January rent',
+    dueDate: '2027-01-01',
+    amountCents: 150000,
+    paidCents: 0,
+    inFlightCents: 50000,
+  };
+  const place = { propertyName: 'Alder Court', unitLabel: '2B', timeZone: 'America/New_York' };
+  const remind = jest.fn().mockRejectedValueOnce(new Error('offline'));
+  server.actions = { 'notices.remind': remind, 'notices.remindersSent': () => [] };
+  render(<RemindButton lease={{ ...place, id: 'lease', tenantIds: ['maya'], openInvoices: [invoice] }} />);
+
+  await press('button', 'Send a reminder, Alder Court · Unit 2B');
+  expect(screen.getByText('$1,000.00')).toBeOnTheScreen();
+  await press('button', 'Send reminder');
+  expect(screen.getByText(/We can’t reach Doorsill/)).toBeOnTheScreen();
+  await press('button', 'Send reminder');
+  expect(screen.queryByText(/We can’t reach Doorsill/)).toBeNull();
+  expect(remind).toHaveBeenNthCalledWith(2, { leaseId: 'lease' });
 });
 
 test('at sign-out the token is given up and the tray emptied, even if the server cannot be reached', async () => {

@@ -4,8 +4,10 @@ import { LATE_ALERT } from '@doorsill/domain/reminders/steps.js';
 import { nextDecentMoment, nightfall, NOTHING_PLANNED } from '@doorsill/domain/reminders/timing.js';
 import { atomically } from '../../services/atomic.js';
 import { recordNotice } from '../../services/notices/recordNotice.js';
-import { queryRecords } from '../../services/records.js';
 import { recordSent } from '../../services/reminders/recordSent.js';
+
+/** The records on one page of a sweep share a context. This holds the landlords that the page has seen to. */
+const visitedBy = new WeakMap();
 
 const alertsDue = ({ db, now }, landlordId) =>
   db
@@ -38,9 +40,10 @@ function recordAlert(work, context, leases) {
 }
 
 /** Sends one alert for all of a landlord's leases that have turned late. The first of them acts for the rest. */
-export async function alertLandlord(context, { id, landlordId }) {
-  const [first] = await queryRecords(alertsDue(context, landlordId).limit(1));
-  if (first?.id !== id) return;
+export async function alertLandlord(context, { landlordId }) {
+  const visited = visitedBy.get(context) ?? new Set();
+  if (visited.has(landlordId)) return;
+  visitedBy.set(context, visited.add(landlordId));
 
   await atomically(context, async (work) => {
     const reminders = await work.query(alertsDue(context, landlordId));

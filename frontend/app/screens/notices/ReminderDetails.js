@@ -48,7 +48,7 @@ function Sending({ lease, reminders: { obstacle, problem, send, busy } }) {
       />
       <Text variant="caption" center>
         {online
-          ? 'It goes out in your name, with this amount and a link to pay.'
+          ? 'It has your name, this amount and a link to pay.'
           : 'Sending a reminder needs a connection.'}
       </Text>
     </>

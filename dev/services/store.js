@@ -1,9 +1,9 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { addMonths } from 'date-fns/addMonths';
+import { DAY } from '@doorsill/domain/durations.js';
 
 const PLAN = { title: 'Doorsill Plus', priceText: '$9.99', period: 'month', propertyLimit: 100 };
+const PERIOD = 30 * DAY;
 
-const aMonthAfter = (moment) => addMonths(moment, 1).getTime();
 const identityOf = (purchase) => (purchase ? { storeId: purchase.storeId, buyerId: purchase.buyerId } : null);
 
 /** An app store that sells the one plan. It renews by the clock and tells our webhook of what `change` does. */
@@ -13,7 +13,7 @@ export function createLocalStore({ state, clock, callWebhook }) {
   state.nextOutcome ??= 'active';
 
   const sign = (body) => createHmac('sha256', state.secret).update(body).digest('hex');
-  const paidFrom = (moment) => ({ status: 'active', activeUntil: aMonthAfter(moment), renews: true });
+  const paidFrom = (moment) => ({ status: 'active', activeUntil: moment + PERIOD, renews: true });
 
   const CHANGES = {
     approve: () => paidFrom(clock.now()),

@@ -7,12 +7,12 @@ import { facts, figure, footnote, paper, paragraph, parties, table } from './kit
 
 const COLUMNS = [
   { label: 'Date', share: 4.3 },
-  { label: 'Rental', share: 9.5 },
-  { label: 'Tenant', share: 9 },
+  { label: 'Rental', share: 11.4 },
+  { label: 'Tenant', share: 8.2 },
   { label: 'Type', share: 5.2 },
   { label: 'Confirmation', share: 9.6 },
-  { label: 'Tenant’s fee', share: 7.2, align: 'right' },
-  { label: 'Rent', share: 8.4, align: 'right' },
+  { label: 'Tenant’s fee', share: 6.7, align: 'right' },
+  { label: 'Rent', share: 7.8, align: 'right' },
 ];
 
 const figuresOf = ({ feeCents, collectedCents }) => [feeCents, collectedCents].map(formatMoney);

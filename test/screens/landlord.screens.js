@@ -52,9 +52,8 @@ async function givenFebruary(world) {
 
   await on('02-01');
   for (const payer of paid) await givenPaid(world, ...payer);
-  await repeatPayments(world, landlord, { months: ['2026-09', '2026-10'] });
   const transfer = await givenPaid(world, ...returned);
-  await repeatPayments(world, landlord, { months: ['2026-11', '2026-12', '2027-01'] });
+  await repeatPayments(world, landlord, { months: ['2026-09', '2026-10', '2026-11', '2026-12', '2027-01'] });
   await pay(world, ...sent);
   await on('02-04');
   await failPayment(world, transfer);
@@ -86,9 +85,11 @@ test('a landlord in the first days of a month', async ({ world, openApp }) => {
   await captureOnce(page, 'From Jan 25', 'properties/leases');
 
   await goOffline(page);
-  await page.goto('/');
+  await tap(page, 'Back');
+  await openTab(page, 'Home');
   await captureOnce(page, '$5,095.00', 'landlord/home-offline');
-  await page.goto('/statement?period=2026');
+  await tap(page, 'Statements');
+  await pick(page, 'Year');
   await captureOnce(page, 'We couldn’t load', 'landlord/statement-error');
 });
 
@@ -106,6 +107,7 @@ test('a new landlord', async ({ world, openApp }) => {
   await tap(page, 'Save property');
   await tap(page, 'Add units');
   await field(page, 'Units').fill('Garage A-C');
+  await expect(shown(page, 'Property saved')).not.toBeInViewport();
   await captureOnce(page, '3 units', 'properties/add-units');
 
   const { unitId } = await givenLease(world, { landlord, accepted: false, contact: 'maya@example.com' });

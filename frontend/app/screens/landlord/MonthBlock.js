@@ -31,11 +31,14 @@ function Opener({ children, ...touchable }) {
 }
 
 function Note({ onPress, children }) {
+  const styles = useStyles();
   return (
     <>
       <Divider />
       <Opener onPress={onPress}>
-        <Text variant="caption">{children}</Text>
+        <Text variant="caption" style={styles.note}>
+          {children}
+        </Text>
       </Opener>
     </>
   );
@@ -77,7 +80,7 @@ function Figures({ figures, books: { month, propertyId } }) {
 /** This month's money, for all that a landlord has or for `books.propertyId`. Each figure opens its list. */
 export function MonthBlock({ books }) {
   return (
-    <Loaded from={useMonthFigures(books)} what="this month’s figures" block rows={0}>
+    <Loaded from={useMonthFigures(books)} what="this month’s figures" block rows={1}>
       {(figures) => <Figures figures={figures} books={books} />}
     </Loaded>
   );
@@ -87,6 +90,7 @@ const useStyles = makeStyles((palette) => ({
   block: { gap: 0, paddingBottom: 4 },
   opener: { flexDirection: 'row', alignItems: 'center', gap: 4, marginRight: -4 },
   fills: { flex: 1, gap: 4 },
+  note: { paddingVertical: 10 },
   track: {
     height: 8,
     flexDirection: 'row',

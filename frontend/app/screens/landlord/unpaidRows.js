@@ -11,7 +11,7 @@ import { useLease } from '../../../src/hooks/useLease';
 import { RemindButton } from '../notices/RemindButton';
 import { tenantsOf } from '../properties/LeaseRow';
 
-function UnpaidRow({ lease, when, cents, chip, tone }) {
+function UnpaidRow({ lease, when, charge, cents, chip, tone }) {
   const { navigate } = useNavigation();
   const who = lease.status === 'ended' ? `${tenantsOf(lease)} (lease ended)` : tenantsOf(lease);
   return (
@@ -19,7 +19,7 @@ function UnpaidRow({ lease, when, cents, chip, tone }) {
       icon={PROPERTY_TYPES[lease.propertyType].icon}
       tone={tone}
       title={`${lease.propertyName} · ${lease.unitLabel}`}
-      detail={who}
+      detail={`${who} · ${when}`}
       trailing={
         <>
           <Money cents={cents} />
@@ -28,7 +28,7 @@ function UnpaidRow({ lease, when, cents, chip, tone }) {
       }
       onPress={() => navigate('Lease', { leaseId: lease.id })}
     >
-      <Text variant="caption">{when}</Text>
+      {Boolean(charge) && <Text variant="caption">{charge}</Text>}
     </Row>
   );
 }
@@ -40,7 +40,7 @@ export function LateRow({ lease }) {
       <UnpaidRow
         lease={lease}
         tone="bad"
-        when={`Due ${formatDate(oldestUncovered(lease).dueDate)}`}
+        when={`due ${formatDate(oldestUncovered(lease).dueDate)}`}
         cents={lateCents(lease, today)}
         chip={<StandingChip lease={lease} />}
       />
@@ -54,7 +54,7 @@ export function SentRow({ lease }) {
     <UnpaidRow
       lease={lease}
       tone="underWay"
-      when={`Sent ${formatDate(lease.inFlight[0].asOf)}`}
+      when={`sent ${formatDate(lease.inFlight[0].asOf)}`}
       cents={lease.inFlightCents}
       chip={<Chip label="On its way" tone="underWay" icon="sync" />}
     />
@@ -79,7 +79,8 @@ export function InvoiceRow({ invoice }) {
   return (
     <UnpaidRow
       lease={lease}
-      when={`${invoice.label}, due ${due}`}
+      when={`due ${due}`}
+      charge={invoice.label}
       cents={cents}
       chip={<StandingChip lease={{ ...lease, openInvoices }} />}
     />
@@ -87,5 +88,5 @@ export function InvoiceRow({ invoice }) {
 }
 
 const styles = StyleSheet.create({
-  remind: { alignSelf: 'flex-start', marginTop: -14, marginLeft: SIZE.touch + SPACE.gap },
+  remind: { alignSelf: 'flex-start', marginTop: -10, marginLeft: SIZE.touch + SPACE.gap },
 });

@@ -39,7 +39,7 @@ export function PlanOffer({ offer: { title, priceText, period, propertyLimit }, 
           icon="cash-outline"
           tone="good"
           title="You keep the full rent"
-          detail="Tenants pay the processing fee, as they do now."
+          detail="Tenants pay the processing fee."
         />
         <Row
           icon="shield-checkmark-outline"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../../src/components';
 import { TileGrid } from '../../../src/components/form';
 import { MonthBlock } from '../landlord/MonthBlock';
@@ -10,10 +11,13 @@ const RECORDS = [
   { value: 'Announcement', label: 'Announce', icon: 'megaphone-outline', tone: 'underWay' },
 ];
 
+const ROOM_FOR_ONE_LINE = 360;
 const TABS = ['Repairs', 'Documents'];
 
 export function PropertySummary({ property, books }) {
   const { navigate } = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale >= ROOM_FOR_ONE_LINE ? RECORDS.length : RECORDS.length / 2;
   const params = { propertyId: property.id };
   const open = (screen) =>
     TABS.includes(screen) ? navigate('Tabs', { screen, params }, { pop: true }) : navigate(screen, params);
@@ -29,7 +33,7 @@ export function PropertySummary({ property, books }) {
         />
       )}
       <MonthBlock books={books} />
-      <TileGrid label="This property’s records" options={RECORDS} columns={4} onChange={open} />
+      <TileGrid label="This property’s records" options={RECORDS} columns={columns} onChange={open} />
     </>
   );
 }

@@ -41,7 +41,7 @@ function ExtendLeaseForm({ bar, lease }) {
         label="New last day"
         optional
         min={plusDays(oldEnd, 1)}
-        hint={`The last day is now ${formatDate(oldEnd, 'medium')}.`}
+        hint={`The current last day is ${formatDate(oldEnd, 'medium')}.`}
       />
       {outlook && <Outlook lease={lease} {...outlook} />}
     </FormScreen>

@@ -6,6 +6,7 @@ import { authenticateAsync } from 'expo-local-authentication';
 import { AppState, Platform } from 'react-native';
 import App from '../../frontend/app/App';
 import { SETTINGS } from '../../frontend/src/config/settings';
+import { saveFile } from '../../frontend/src/services/savedFiles';
 import { presenceStore } from '../../frontend/src/stores/account/lock';
 import { sessionStore } from '../../frontend/src/stores/session';
 import { adapters } from './support/adapters';
@@ -112,7 +113,8 @@ test('every settings screen mounts, and sign-out erases the account’s storage 
   await press('Terms of use', 'link');
   expect(openURL).toHaveBeenCalledWith('https://example.com/terms');
 
-  disk.set('file:///documents/accounts/maya/lease.pdf', 'bytes');
+  disk.set('file:///cache/picked', 'bytes');
+  expect(disk.has(await saveFile('lease/maya/lease.pdf', 'file:///cache/picked'))).toBe(true);
   for (const name of ['Back', 'Sign out', 'Sign out']) await press(name);
   await screen.findByText('Welcome back');
   expect(

@@ -113,6 +113,7 @@ test('a landlord with both roles and a long name', async ({ world, openApp }) =>
   const { page, visit } = touring(world, await openApp(landlord));
 
   await visit('/profile', 'profile-long', 'Use Doorsill as');
+  await page.getByRole('radio', { name: 'Tenant' }).click();
   await visit('/settings/delete-account', 'delete-live-leases', 'live lease');
   await goOffline(page);
   await visit('/settings', 'settings-offline', 'You’re offline.');

@@ -75,6 +75,7 @@ test('a login that a password holder deleted is restored, with its account and i
   await givenTwoFactor(world, maya);
   await deleteUser(auth.currentUser);
 
+  await world.auth.deleteUsers([uid]);
   await world.auth.createUser({ uid, email });
   await world.callAs()('account.sendPasswordReset', { email });
   const password = randomUUID();

@@ -2,15 +2,15 @@ import { useAddressForm } from '../../../src/hooks/account/useProfileForms';
 import { useProfile } from '../../../src/hooks/useSession';
 import { CodeStep } from './CodeStep';
 import { EmailField, PhoneField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 
 function AddressForm({ field, Field, ...words }) {
   const { form, step } = useAddressForm(field);
   if (step) return <CodeStep {...step} />;
   return (
-    <FormScreen form={form} submitLabel="Send me a code" {...words}>
+    <HeadedForm form={form} submitLabel="Send me a code" {...words}>
       <Field form={form} />
-    </FormScreen>
+    </HeadedForm>
   );
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { LinkButton, Text } from '../../../src/components';
 
-/** A question with the link that answers it, under a screen's main button. */
+/** A question with the link that answers it. */
 export function Alternative({ question, ...link }) {
   return (
     <View style={styles.line}>

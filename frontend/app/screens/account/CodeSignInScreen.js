@@ -1,7 +1,7 @@
 import { useCodeSignIn } from '../../../src/hooks/account/useSignIn';
 import { CodeStep } from './CodeStep';
 import { EmailField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 
 const HEADING = {
   icon: 'keypad-outline',
@@ -13,7 +13,7 @@ export function CodeSignInScreen() {
   const { form, step } = useCodeSignIn();
   if (step) return <CodeStep {...step} />;
   return (
-    <FormScreen form={form} heading={HEADING} submitLabel="Send me a code">
+    <HeadedForm form={form} heading={HEADING} submitLabel="Send me a code">
       <EmailField
         form={form}
         name="contact"
@@ -21,6 +21,6 @@ export function CodeSignInScreen() {
         icon="person-outline"
         autoComplete="username"
       />
-    </FormScreen>
+    </HeadedForm>
   );
 }

@@ -11,7 +11,7 @@ import {
 import { useCancelSignIn } from '../../../src/hooks/account/useSignOut';
 import { Alternative } from './Alternative';
 import { ChainedField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 
 const HEADINGS = {
   email: { icon: 'mail-unread-outline', title: 'Check your email' },
@@ -22,7 +22,12 @@ const headingFor = (sent) =>
   sent
     ? {
         ...HEADINGS[sent.channel],
-        text: `Enter the ${CODE_DIGITS}-digit code sent to ${sent.sentTo}. It works for ${CODE_MINUTES} minutes.`,
+        text: (
+          <>
+            Enter the {CODE_DIGITS}-digit code sent to{'\n'}
+            <Text variant="strong">{sent.sentTo}</Text>
+          </>
+        ),
       }
     : {
         icon: 'shield-checkmark-outline',
@@ -38,9 +43,9 @@ function RecoveryStep({ challenge, onBack }) {
     text: 'Enter one of the codes you saved when you turned on two-factor. Each works once.',
   };
   return (
-    <FormScreen form={form} title="Enter your code" heading={heading} submitLabel="Continue" onBack={onBack}>
+    <HeadedForm form={form} title="Enter your code" heading={heading} submitLabel="Continue" onBack={onBack}>
       <ChainedField form={form} name="recoveryCode" label="Recovery code" icon="key-outline" autoFocus />
-    </FormScreen>
+    </HeadedForm>
   );
 }
 
@@ -50,23 +55,19 @@ export function CodeStep({ challenge, sent, onBack }) {
   if (recovering) return <RecoveryStep challenge={challenge} onBack={() => setRecovering(false)} />;
 
   return (
-    <FormScreen
+    <HeadedForm
       form={{ busy: entry.busy, submit: entry.check }}
       title="Enter your code"
       heading={headingFor(entry.sent)}
       submitLabel="Continue"
       onBack={onBack}
-      beneath={
-        challenge.takesRecoveryCode && (
-          <Alternative
-            question="Can’t get a code?"
-            label="Use a recovery code"
-            onPress={() => setRecovering(true)}
-          />
-        )
-      }
     >
-      <CodeField value={entry.code} onChange={entry.type} error={entry.problem} />
+      <CodeField
+        hint={`It works for ${CODE_MINUTES} minutes.`}
+        value={entry.code}
+        onChange={entry.type}
+        error={entry.problem}
+      />
       {entry.resendWait > 0 ? (
         <Text variant="caption" center figures style={styles.timer}>
           You can ask for a new code in 0:{String(entry.resendWait).padStart(2, '0')}
@@ -80,7 +81,14 @@ export function CodeStep({ challenge, sent, onBack }) {
           onPress={entry.resend}
         />
       )}
-    </FormScreen>
+      {challenge.takesRecoveryCode && (
+        <Alternative
+          question="Can’t get a code?"
+          label="Use a recovery code"
+          onPress={() => setRecovering(true)}
+        />
+      )}
+    </HeadedForm>
   );
 }
 

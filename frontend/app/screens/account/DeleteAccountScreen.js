@@ -59,7 +59,7 @@ const LiveLeases = ({ count }) => (
     icon="key-outline"
     tone="waiting"
     title={`You have ${counted(count, 'live lease')}`}
-    message="Your tenants pay rent through your account. End or cancel each lease, and you can delete it once the last one is over."
+    message="Your tenants pay rent through your account. End or cancel each lease first. Once the last is over, you can delete your account."
     action={{
       label: 'Go to properties',
       onPress: () => goWhenSignedIn({ screen: 'Properties', role: 'landlord' }),

@@ -2,7 +2,7 @@ import { Button, EmptyState, Screen } from '../../../src/components';
 import { useGoBack } from '../../../src/components/shell/TopBar';
 import { useForgotPassword } from '../../../src/hooks/account/usePasswords';
 import { EmailField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 
 const HEADING = {
   icon: 'key-outline',
@@ -25,8 +25,8 @@ export function ForgotPasswordScreen() {
       />
     </Screen>
   ) : (
-    <FormScreen form={form} title="Password" heading={HEADING} submitLabel="Email me a link">
+    <HeadedForm form={form} title="Password" heading={HEADING} submitLabel="Email me a link">
       <EmailField form={form} />
-    </FormScreen>
+    </HeadedForm>
   );
 }

@@ -11,7 +11,7 @@ import { AutopayPicture, FeePicture, LandlordPicture } from './IntroPictures';
 const PAGES = [
   {
     Picture: FeePicture,
-    title: 'See the exact fee before you pay',
+    title: 'See the exact fee first',
     message: 'Pay by bank or card. The total you confirm is the total that’s charged, and only once.',
   },
   {
@@ -22,7 +22,7 @@ const PAGES = [
   {
     Picture: LandlordPicture,
     title: 'Made for landlords too',
-    message: 'See who has paid, track repairs and keep every lease. Your first three properties are free.',
+    message: 'See who has paid and track repairs. Your first three properties are free.',
   },
 ];
 
@@ -118,8 +118,8 @@ const useStyles = makeStyles((palette) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    alignSelf: 'center',
-    width: 220,
+    left: 40,
+    right: 40,
     borderTopLeftRadius: 110,
     borderTopRightRadius: 110,
     backgroundColor: palette.washOnNavy,

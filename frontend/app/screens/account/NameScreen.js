@@ -1,6 +1,6 @@
 import { useNameForm } from '../../../src/hooks/account/useProfileForms';
 import { NameField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 
 const HEADING = {
   icon: 'person-outline',
@@ -11,8 +11,8 @@ const HEADING = {
 export function NameScreen() {
   const form = useNameForm();
   return (
-    <FormScreen form={form} title="Name" heading={HEADING} submitLabel="Save name">
+    <HeadedForm form={form} title="Name" heading={HEADING} submitLabel="Save name">
       <NameField form={form} />
-    </FormScreen>
+    </HeadedForm>
   );
 }

@@ -1,5 +1,5 @@
 import { PasswordField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 
 const HEADING = {
   icon: 'lock-closed-outline',
@@ -8,8 +8,8 @@ const HEADING = {
 };
 
 export const NewPasswordForm = ({ form, children }) => (
-  <FormScreen form={form} title="Password" heading={HEADING} submitLabel="Save password">
+  <HeadedForm form={form} title="Password" heading={HEADING} submitLabel="Save password">
     {children}
     <PasswordField form={form} label="New password" isNew />
-  </FormScreen>
+  </HeadedForm>
 );

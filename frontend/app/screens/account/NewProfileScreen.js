@@ -1,7 +1,7 @@
 import { useCancelSignIn } from '../../../src/hooks/account/useSignOut';
 import { useNewProfileForm } from '../../../src/hooks/account/useSignUp';
 import { NameField, RoleField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 
 const HEADING = {
   title: 'One last step',
@@ -12,9 +12,9 @@ const HEADING = {
 export function NewProfileScreen() {
   const form = useNewProfileForm();
   return (
-    <FormScreen form={form} heading={HEADING} submitLabel="Create account" onBack={useCancelSignIn()}>
+    <HeadedForm form={form} heading={HEADING} submitLabel="Create account" onBack={useCancelSignIn()}>
       <RoleField form={form} />
       <NameField form={form} />
-    </FormScreen>
+    </HeadedForm>
   );
 }

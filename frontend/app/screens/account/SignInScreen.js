@@ -1,45 +1,34 @@
-import { Row, RowCard } from '../../../src/components';
+import { RowCard } from '../../../src/components';
 import { useSignInForm } from '../../../src/hooks/account/useSignIn';
-import { Alternative } from './Alternative';
 import { EmailField, PasswordField } from './fields';
 import { ForgotLink } from './ForgotLink';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
+import { LinkRow } from './LinkRow';
 
 const HEADING = { title: 'Welcome back', text: 'Pay or collect rent, with the fee shown first.' };
 
-export function SignInScreen({ navigation: { navigate, canGoBack } }) {
+export function SignInScreen({ navigation }) {
   const form = useSignInForm();
   return (
-    <FormScreen
+    <HeadedForm
       form={form}
       heading={HEADING}
       submitLabel="Sign in"
-      onBack={canGoBack() ? undefined : null}
-      beneath={
-        <Alternative
-          question="New to Doorsill?"
-          label="Create an account"
-          onPress={() => navigate('SignUp')}
-        />
-      }
+      onBack={navigation.canGoBack() ? undefined : null}
     >
       <EmailField form={form} next="password" />
       <PasswordField form={form} />
       <ForgotLink />
       <RowCard>
-        <Row
+        <LinkRow to="SignUp" icon="person-add-outline" title="Create an account" />
+        <LinkRow to="JoinLease" icon="enter-outline" title="I have an invite" />
+        <LinkRow
+          to="CodeSignIn"
           icon="keypad-outline"
           title="Use a one-time code"
           detail="If you signed up without a password"
-          onPress={() => navigate('CodeSignIn')}
-        />
-        <Row
-          icon="enter-outline"
-          title="I have an invite"
-          detail="Enter the code from your landlord"
-          onPress={() => navigate('JoinLease')}
         />
       </RowCard>
-    </FormScreen>
+    </HeadedForm>
   );
 }

@@ -4,7 +4,7 @@ import { useSignUp } from '../../../src/hooks/account/useSignUp';
 import { Alternative } from './Alternative';
 import { CodeStep } from './CodeStep';
 import { EmailField, NameField, PasswordField, PhoneField, RoleField } from './fields';
-import { FormScreen } from './FormScreen';
+import { HeadedForm } from './HeadedForm';
 import { legalPages } from './legalPages';
 
 const WAYS = {
@@ -40,13 +40,10 @@ export function SignUpScreen({ route: { params }, navigation }) {
   if (step) return <CodeStep {...step} />;
 
   return (
-    <FormScreen
+    <HeadedForm
       form={form}
       heading={headingFor(way)}
       submitLabel={way === 'password' ? 'Create account' : 'Send me a code'}
-      beneath={
-        <Alternative question="Have an account?" label="Sign in" onPress={() => navigation.popTo('SignIn')} />
-      }
     >
       {!params?.inviteCode && <RoleField form={form} />}
       <NameField form={form} next={{ password: 'email', phone: 'phone' }[way]} />
@@ -58,8 +55,9 @@ export function SignUpScreen({ route: { params }, navigation }) {
         </>
       )}
       <Button kind="outline" {...WAYS[otherWay]} onPress={switchWay} />
+      <Alternative question="Have an account?" label="Sign in" onPress={() => navigation.popTo('SignIn')} />
       <Agreement />
-    </FormScreen>
+    </HeadedForm>
   );
 }
 

@@ -38,7 +38,7 @@ function TurnedOff({ profile, navigate, channel, setChannel, turnOn, turningOn }
   return (
     <Screen {...FRAME} footer={<Button label="Turn on two-factor" busy={turningOn} onPress={turnOn} />}>
       <Heading icon="shield-outline" title="Add a second lock">
-        Each sign-in will take your password and a one-time code, so a stolen password can’t reach your money.
+        Signing in will take your password and a code, so a stolen password can’t reach your money.
       </Heading>
       <Section label="Send codes by" link={!profile.phone && addNumber}>
         <RowCard role="radiogroup" aria-label="Send codes by">
@@ -57,7 +57,7 @@ function TurnedOn({ profile, turnOn, turningOn, turnOff, turningOff }) {
       footer={<Button label="Turn off two-factor" kind="danger" busy={turningOff} onPress={turnOff} />}
     >
       <Heading icon="shield-checkmark" tone="good" title="Two-factor is on">
-        Each sign-in takes your password and a one-time code.
+        Each sign-in takes your password and a code.
       </Heading>
       <RowCard>
         <Fact label="Codes go to" value={maskAddress(contactOf(profile, profile.twoFactorChannel))} />

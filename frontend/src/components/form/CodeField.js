@@ -10,7 +10,7 @@ import { FieldFrame } from './FieldFrame';
  * Six boxes for a one-time code. The library's cells keep one digit of a paste and have no labels, so one
  * unseen input lies over them and takes typing, pasting, autofill and the screen reader.
  */
-export function CodeField({ value, onChange, error }) {
+export function CodeField({ value, onChange, error, hint }) {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
@@ -20,7 +20,7 @@ export function CodeField({ value, onChange, error }) {
   );
 
   return (
-    <FieldFrame error={error}>
+    <FieldFrame error={error} hint={hint}>
       <View>
         <View aria-hidden>
           <CodeCells

@@ -7,7 +7,7 @@ import { signIn } from './signIn.js';
 
 // The browser and Firestore log these themselves when a request is refused or a test cuts the connection.
 const NETWORK_NOISE =
-  /Failed to load resource|WebSocket connection|WebChannelConnection|Could not reach Cloud Firestore|blocked by Playwright/;
+  /Failed to load resource|WebSocket connection|WebChannelConnection|Could not reach Cloud Firestore|RestConnection RPC .*"unavailable"|blocked by Playwright/;
 
 function watchConsole(page, problems) {
   page.on('pageerror', (error) => problems.push(error.stack));

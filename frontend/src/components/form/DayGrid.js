@@ -44,7 +44,7 @@ export function DayGrid({ label, value, onChange, favour }) {
 
 const useStyles = makeStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
-  cell: { width: '14.28%', minHeight: 48, padding: 2 },
+  cell: { width: '14.28%', minWidth: 0, minHeight: 48, padding: 2 },
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.field },
   chosen: { backgroundColor: palette.action },
   favoured: { backgroundColor: palette.goodTint },

@@ -52,5 +52,5 @@ export function SelectField({ options, value, onChange, ...field }) {
 const styles = StyleSheet.create({
   box: { gap: 0 },
   opener: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 8 },
-  text: { flex: 1, fontSize: 16 },
+  text: { flex: 1, paddingVertical: 10, fontSize: 16 },
 });

@@ -6,10 +6,10 @@ const addressOf = ({ settings }, notice) => `${settings.appUrl}/notice/${notice.
 
 /** How each channel carries a notice. Each resolves to what became of it, or throws. */
 export const CARRIERS = {
-  async push(context, { id, userId, title, body, topic, tone, role, leaseId, link }) {
+  async push(context, { id, userId, title, body, topic, tone, role, leaseId, link, createdAt }) {
     const tokens = await tokensOf(context, userId);
     if (tokens.length === 0) return 'no_device';
-    const data = { id, userId, topic, tone, role, leaseId, link };
+    const data = { id, userId, topic, tone, role, leaseId, link, createdAt };
     const { deadTokens } = await context.push.send({ id, tokens, title, body, data });
     await dropTokens(context, deadTokens);
     return deadTokens.length < tokens.length ? 'sent' : 'no_device';

@@ -16,7 +16,7 @@ export function useReadOnSight() {
       if (!recent || AppState.currentState === 'background') return;
       const route = container.getCurrentRoute();
       for (const notice of recent) {
-        if (isUnread(notice, marker) && isOnShow(notice.link, route)) noteOpened(notice.id);
+        if (isUnread(notice, marker) && isOnShow(notice.link, route)) noteOpened(notice);
       }
     }
     markWhatShows();

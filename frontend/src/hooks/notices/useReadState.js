@@ -11,17 +11,17 @@ import { useUid } from '../useSession';
  */
 export function useReadState() {
   const uid = useUid();
-  const openedIds = useStore(openedStore, (state) => state.ids);
+  const { opened } = useStore(openedStore);
   const stored = useRecords(uid && inboxMarkerOf(uid));
   const saved = stored.data === null ? NOTHING_READ : stored.data;
   const recent = useRecords(saved && recentNotices(uid, saved));
 
   return {
     ...stored,
-    data: saved && { ...saved, readIds: [...saved.readIds, ...openedIds] },
+    data: saved && { ...saved, readIds: [...saved.readIds, ...opened.map(({ id }) => id)] },
     current: stored.current && recent.current,
     saved,
-    openedIds,
+    opened,
     recent: recent.data,
   };
 }

@@ -1,16 +1,19 @@
 import { goWhenSignedIn } from '../destination';
 import { accountStore } from '../savedStore';
 
-/** Notices that were opened on this device and are not on the server's marker yet, as when it is offline. */
-export const openedStore = accountStore('openedNotices', { ids: [] });
+const KEPT = 100;
 
-export const noteOpened = (id) => openedStore.setState(({ ids }) => ({ ids: [...new Set([...ids, id])] }));
+/** The notices last opened on this device. They are read here even while the server's marker lacks them. */
+export const openedStore = accountStore('openedNotices', { opened: [] });
 
-export const forgetOpened = (saved) =>
-  openedStore.setState(({ ids }) => ({ ids: ids.filter((id) => !saved.includes(id)) }));
+export const noteOpened = ({ id, createdAt }) =>
+  openedStore.setState(({ opened }) => ({
+    opened: [...opened.filter((other) => other.id !== id), { id, createdAt }].slice(-KEPT),
+  }));
 
 /** Takes a notice, or a push's data. It opens the notice's screen, in its role and with its lease in view. */
-export function openNotice({ id, link, role, leaseId }) {
-  noteOpened(id);
+export function openNotice(notice) {
+  const { link, role, leaseId } = notice;
+  noteOpened(notice);
   goWhenSignedIn({ ...link, role, leaseId });
 }

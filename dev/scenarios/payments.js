@@ -3,6 +3,12 @@ import { FEE_SCHEDULE_PATH } from '@doorsill/backend/services/payments/feeSchedu
 import { STANDARD_FEES } from '@doorsill/domain/money/fees.js';
 import { TEST_BANKS, TEST_CARDS, TEST_ROUTING_NUMBER } from '../services/processor/testNumbers.js';
 
+export const testBankDetails = (name) => ({
+  holder: 'Test Holder',
+  routingNumber: TEST_ROUTING_NUMBER,
+  accountNumber: TEST_BANKS[name].number,
+});
+
 /** Types the test number called `name` into the processor's sheet. Gives `{ id, label }`. */
 export function enterTestNumber(processor, clientSecret, name, { expiry = '12/34' } = {}) {
   if (TEST_CARDS[name]) {
@@ -12,8 +18,7 @@ export function enterTestNumber(processor, clientSecret, name, { expiry = '12/34
       securityCode: '123',
     });
   }
-  const account = { routingNumber: TEST_ROUTING_NUMBER, accountNumber: TEST_BANKS[name].number };
-  return processor.enterBank(clientSecret, { holder: 'Test Holder', ...account });
+  return processor.enterBank(clientSecret, testBankDetails(name));
 }
 
 /** Saves one of the methods in testNumbers.js. `options.expiry` is a card's MM/YY. */

@@ -33,6 +33,7 @@ test('paying', async ({ world, openApp }) => {
   await captureWith(page, 'Confirm and pay $1,543.80', 'pay/card');
 
   await amountField(page).fill('15,00');
+  await amountField(page).blur();
   await captureWith(page, 'Use a point for cents', 'pay/bad-amount');
 
   await amountField(page).fill('500');

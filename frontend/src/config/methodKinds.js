@@ -5,5 +5,5 @@ export const METHOD_KINDS = {
     icon: 'business-outline',
     speed: 'up to 5 business days',
   },
-  card: { name: 'Debit or credit card', feeName: 'Card fee', icon: 'card-outline', speed: 'clears today' },
+  card: { name: 'Card', feeName: 'Card fee', icon: 'card-outline', speed: 'clears today' },
 };

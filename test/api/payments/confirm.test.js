@@ -19,6 +19,7 @@ test('the tenant is charged the previewed total, and the landlord gets the full 
   expect(payment.confirmationNumber).toMatch(/^DS-[2-9A-HJKMNP-TV-Z]{4}-[2-9A-HJKMNP-TV-Z]{4}$/);
   expect(await rent.lease()).toMatchObject({ balanceCents: 150000, inFlightCents: 150000, payableCents: 0 });
   expect(await rent.notices('rentReceived')).toEqual([]);
+  expect(await rent.landlord.call('payments.outcome', { paymentId: payment.id })).toBeNull();
 
   await settlePayment(rent.world, payment.id);
   expect(await rent.processor.listCharges()).toMatchObject([{ totalCents: 154380, payoutCents: 150000 }]);

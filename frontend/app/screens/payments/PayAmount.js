@@ -1,7 +1,10 @@
 import { formatMoney } from '@doorsill/domain/money/format.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, Touchable } from '../../../src/components';
 import { AmountField } from '../../../src/components/form';
+
+// Roughly, in points: one character of the amount, the chip, and the margins around both.
+const WIDTHS = { character: 18, chip: 110, margins: 72 };
 
 function hintFor({ cents, owedCents }, { payableCents }) {
   if (cents === null)
@@ -10,32 +13,41 @@ function hintFor({ cents, owedCents }, { payableCents }) {
 }
 
 export function PayAmount({ amount, lease, sending }) {
+  const { width, fontScale } = useWindowDimensions();
   const { shortcut } = amount;
-  const isTaken = shortcut?.cents === amount.cents;
+  const longest = formatMoney(shortcut?.cents ?? 0).length;
+  const fitsBeside = (longest * WIDTHS.character + WIDTHS.chip) * fontScale + WIDTHS.margins <= width;
+
   const chip = shortcut && (
     <Touchable
       label={`${shortcut.label}, ${formatMoney(shortcut.cents)}`}
       disabled={sending}
       onPress={amount.takeShortcut}
-      style={styles.shortcut}
+      style={[styles.shortcut, !fitsBeside && styles.below]}
     >
-      <Chip label={shortcut.label} icon={isTaken ? 'checkmark' : 'arrow-back'} />
+      <Chip label={shortcut.label} icon={shortcut.cents === amount.cents ? 'checkmark' : 'flash'} />
     </Touchable>
   );
 
   return (
-    <AmountField
-      large
-      label="Amount"
-      enterKeyHint="done"
-      value={amount.text}
-      onChange={amount.change}
-      readOnly={sending}
-      error={amount.problem}
-      hint={hintFor(amount, lease)}
-      trailing={chip}
-    />
+    <View>
+      <AmountField
+        large
+        label="Amount"
+        enterKeyHint="done"
+        value={amount.text}
+        onChange={amount.change}
+        readOnly={sending}
+        error={amount.problem}
+        hint={hintFor(amount, lease)}
+        trailing={fitsBeside && chip}
+      />
+      {!fitsBeside && chip}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { justifyContent: 'center', maxWidth: '42%' } });
+const styles = StyleSheet.create({
+  shortcut: { justifyContent: 'center' },
+  below: { alignSelf: 'flex-start', marginBottom: -10 },
+});

@@ -11,7 +11,7 @@ function Obstacle({ form: { balanceChanged, acknowledge, lease, fees, refusal } 
         tone="waiting"
         icon="swap-vertical"
         title="Your balance just changed."
-        message={`${formatMoney(Math.max(lease.payableCents, 0))} is now left to pay. This screen hasn’t charged you.`}
+        message={`${lease.payableCents > 0 ? formatMoney(lease.payableCents) : 'Nothing'} is left to pay now. Check the amount before you confirm.`}
         link={{ label: 'Continue with this balance', onPress: acknowledge }}
       />
     );
@@ -32,6 +32,14 @@ function Obstacle({ form: { balanceChanged, acknowledge, lease, fees, refusal } 
       />
     )
   );
+}
+
+/** The keyboard can cover the total block, so the fee also stands by the button. */
+function footnoteFor(preview, online) {
+  if (!online) return 'Paying needs a connection.';
+  return preview
+    ? `Includes the ${formatMoney(preview.feeCents)} fee.`
+    : 'You see the exact fee before you pay.';
 }
 
 export function PayFooter({ form }) {
@@ -58,7 +66,7 @@ export function PayFooter({ form }) {
         />
       )}
       <Text variant="caption" center>
-        {online ? 'Card and bank numbers stay with the processor.' : 'Paying needs a connection.'}
+        {footnoteFor(preview, online)}
       </Text>
     </>
   );

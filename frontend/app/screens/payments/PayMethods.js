@@ -5,8 +5,8 @@ import { useOnline } from '../../../src/hooks/useOnline';
 import { MethodChoice } from './MethodChoice';
 
 function describeCost(kind, quote) {
-  const fee = quote ? formatMoney(quote.fees[kind]) : '—';
-  return `Fee ${fee} · ${METHOD_KINDS[kind].speed}`;
+  const { name, speed } = METHOD_KINDS[kind];
+  return `${quote ? `Fee ${formatMoney(quote.fees[kind])}` : name} · ${speed}`;
 }
 
 function Saving({ fees, kind }) {

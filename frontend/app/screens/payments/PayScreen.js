@@ -2,7 +2,7 @@ import { formatMoney } from '@doorsill/domain/money/format.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Banner, Loaded, Screen } from '../../../src/components';
+import { Banner, Loaded, Screen, Text } from '../../../src/components';
 import { useMethods } from '../../../src/hooks/payments/useMethods';
 import { usePayForm } from '../../../src/hooks/payments/usePayForm';
 import { useLease } from '../../../src/hooks/useLease';
@@ -46,6 +46,9 @@ function PayForm({ navigation, ...subject }) {
       <PayAmount amount={form.amount} lease={lease} sending={form.sending} />
       <PayMethods form={form} methods={subject.methods} />
       <PayTotal form={form} />
+      <Text variant="caption" center>
+        Card and bank numbers stay with the processor.
+      </Text>
     </Screen>
   );
 }

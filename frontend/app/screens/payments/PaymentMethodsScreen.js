@@ -22,7 +22,7 @@ const FUNDING = { debit: 'Debit card', credit: 'Credit card' };
 
 function describe({ kind, funding, expiresMonth }) {
   if (kind === 'bank') return METHOD_KINDS.bank.name;
-  return `${FUNDING[funding] ?? 'Card'} · valid to ${expiresMonth.slice(5)}/${expiresMonth.slice(2, 4)}`;
+  return `${FUNDING[funding] ?? METHOD_KINDS.card.name} · valid to ${expiresMonth.slice(5)}/${expiresMonth.slice(2, 4)}`;
 }
 
 function MethodList({ methods }) {

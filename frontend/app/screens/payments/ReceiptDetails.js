@@ -86,7 +86,11 @@ export function ReceiptDetails({ payment }) {
           <Fact label="Cleared" value={day(settledAt)} />
         )}
         <Fact label="Amount" cents={payment.amountCents} />
-        {failed ? <Fact label="Fee" value="None taken" /> : <Fact label="Fee" cents={payment.feeCents} />}
+        {failed ? (
+          <Fact label="Fee" value={payment.failure.returned ? 'Returned with it' : 'None taken'} />
+        ) : (
+          <Fact label="Fee" cents={payment.feeCents} />
+        )}
         {!failed && <Fact total label="Total" cents={totalCents(payment)} />}
         {refundedCents > 0 && <Fact label="Refunded" cents={-refundedCents} />}
       </RowCard>

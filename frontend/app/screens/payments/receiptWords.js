@@ -49,7 +49,7 @@ const WORDS = {
     if (failure.returned) {
       return {
         title: 'Your bank returned this payment',
-        message: `${reason} It no longer counts as paid. ${advice}`,
+        message: `It no longer counts as paid. ${reason} ${advice}`,
       };
     }
     const noRetry = autopay ? ' Autopay won’t try this one again.' : '';

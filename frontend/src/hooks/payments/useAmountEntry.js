@@ -2,7 +2,8 @@ import { upcomingRent } from '@doorsill/domain/leases/rentSchedule.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { dueCents, maxPaymentCents } from '@doorsill/domain/payments/amounts.js';
 import { paymentAmount } from '@doorsill/domain/schemas/payments.js';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useRested } from './useRested';
 
 const TYPING_PAUSE_MS = 350;
 
@@ -16,11 +17,7 @@ function shortcutFor(lease, owedCents, today) {
 /** The amount to pay. Until the tenant types, it is what they owe; paying ahead is never the default. */
 export function useAmountEntry(lease, invoiceId, today) {
   const [typed, setTyped] = useState(null);
-  const [rested, setRested] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setRested(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const rested = useRested(typed, TYPING_PAUSE_MS);
 
   const owedCents = dueCents(lease, invoiceId);
   const text = typed ?? (owedCents === null ? '' : formatMoney(owedCents));

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { confirm } from '../../context/dialogs';
+import { toast } from '../../context/toast';
 import { attemptsStore, forgetAttempt } from '../../stores/payments/attempts';
 import { answerBankCheck, cancelPayment, refreshPayment } from '../../stores/payments/commands';
 import { paymentById } from '../../stores/payments/sources';
-import { toast } from '../../context/toast';
 import { useRecords } from '../useRecords';
 import { useTask } from '../useTask';
 

@@ -1,0 +1,162 @@
+import { feeCents, STANDARD_FEES } from '@doorsill/domain/money/fees.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { impactAsync } from 'expo-haptics';
+import { connectionStore } from '../../frontend/src/stores/connection';
+import { noReply } from '../../frontend/src/utils/errors';
+import { lease as sampleLease, payment as samplePayment } from '../support/samplePapers';
+import { adapters } from './support/adapters';
+import { server } from './support/fakeServer';
+import { launchApp, openScreen, settle } from './support/launchApp';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+
+const gateway = adapters.paymentGateway;
+const rent = {
+  id: 'feb',
+  kind: 'rent',
+  label: 'February rent',
+  periodMonth: '2027-02',
+  dueDate: '2027-02-01',
+  status: 'open',
+};
+const allocations = [{ invoiceId: 'feb', label: rent.label, cents: 150000, stillOwedCents: 0 }];
+const payment = {
+  ...samplePayment,
+  id: 'card-150000',
+  leaseId: 'lease',
+  status: 'processing',
+  settledAt: null,
+  amountCents: 150000,
+  allocations,
+};
+const method = (kind, label, expiresMonth) => ({
+  userId: 'maya',
+  kind,
+  label,
+  expiresMonth,
+  status: 'ready',
+  createdAt: 0,
+});
+
+const records = {
+  'users/maya': { displayName: 'Maya Okafor', roles: ['tenant'], defaultMethodId: 'card' },
+  'users/rosa': { displayName: 'Rosa Alvarez', roles: ['landlord'] },
+  'paymentMethods/card': method('card', 'Visa •• 4242', '2034-12'),
+  'paymentMethods/bank': method('bank', 'Checking •• 6789', null),
+  'leases/lease': {
+    ...sampleLease,
+    status: 'active',
+    rentCents: 150000,
+    nextDueDate: '2027-03-01',
+    openInvoices: [{ ...rent, amountCents: 150000, paidCents: 0, inFlightCents: 0 }],
+    balanceCents: 150000,
+    payableCents: 150000,
+    inFlightCents: 0,
+    creditCents: 0,
+  },
+};
+
+async function previewFee(amountCents, { id: kind }, { leaseId }) {
+  const fees = { bank: feeCents(amountCents, 'bank'), card: feeCents(amountCents, 'card') };
+  const terms = {
+    leaseId,
+    amountCents,
+    payableCents: 150000,
+    schedule: STANDARD_FEES,
+    allocations,
+    creditCents: 0,
+  };
+  return {
+    ...terms,
+    id: `${kind}-${amountCents}`,
+    fees,
+    feeCents: fees[kind],
+    totalCents: amountCents + fees[kind],
+  };
+}
+
+const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+async function openPay(confirm, actions) {
+  Object.assign(gateway, { previewFee, confirm: jest.fn(confirm) });
+  await launchApp({ uid: 'maya', records, actions });
+  await press('Pay now');
+  return screen.findByLabelText('Confirm and pay $1,543.80');
+}
+
+test('two taps pay the rent, with the id on disk first, and the receipt follows it', async () => {
+  let onDisk;
+  const confirmButton = await openPay(async () => {
+    onDisk = await AsyncStorage.getItem('doorsill/accounts/maya/paymentAttempts');
+    return payment;
+  });
+  expect(screen.getByLabelText('Amount').props.inputMode).toBe('decimal');
+  fireEvent.press(confirmButton);
+  fireEvent.press(confirmButton);
+
+  await screen.findByText('Your payment is on its way');
+  expect(gateway.confirm.mock.calls).toEqual([[payment.id]]);
+  expect(onDisk).toContain(payment.id);
+  expect(impactAsync).toHaveBeenCalledWith('light');
+
+  await act(async () => server.put(`payments/${payment.id}`, { ...payment, status: 'succeeded' }));
+  await screen.findByText('February rent is paid');
+  await press('Copy confirmation number');
+  await settle();
+  expect(setStringAsync).toHaveBeenCalledWith(payment.confirmationNumber);
+});
+
+test('confirm is off from the first keystroke until the new fee shows, and offline', async () => {
+  await openPay();
+  fireEvent.changeText(screen.getByLabelText('Amount'), '500');
+  expect(screen.getByLabelText('Confirm and pay')).toBeDisabled();
+  expect(await screen.findByLabelText('Confirm and pay $514.80')).toBeEnabled();
+
+  fireEvent.press(screen.getByText('Checking •• 6789'));
+  expect(screen.getByLabelText('Confirm and pay')).toBeDisabled();
+  expect(await screen.findByLabelText('Confirm and pay $504.00')).toBeEnabled();
+
+  await act(async () => connectionStore.setState({ linked: false }));
+  expect(screen.getByLabelText(/^Confirm and pay/)).toBeDisabled();
+  await act(async () => connectionStore.setState({ linked: true }));
+});
+
+test('after a lost reply the app only asks what happened', async () => {
+  fireEvent.press(await openPay(() => Promise.reject(noReply()), { 'payments.outcome': () => payment }));
+  await screen.findByText('Your payment is on its way');
+  expect(gateway.confirm).toHaveBeenCalledTimes(1);
+});
+
+test('removing a method asks first', async () => {
+  const remove = jest.fn();
+  gateway.listMethods = async () => [];
+  await launchApp({ uid: 'maya', records, actions: { 'methods.remove': remove } });
+  await openScreen('PaymentMethods');
+  fireEvent.press(await screen.findByText('Checking •• 6789'));
+  fireEvent.press(await screen.findByText('Remove'));
+
+  await screen.findByText('Remove Checking •• 6789?');
+  expect(remove).not.toHaveBeenCalled();
+  await press('Remove');
+  await waitFor(() => expect(remove).toHaveBeenCalledWith({ methodId: 'bank' }));
+  await settle();
+});
+
+test('a landlord opens the processor’s sheet from Payouts', async () => {
+  gateway.setUpPayouts = jest.fn(async () => false);
+  await launchApp({
+    uid: 'rosa',
+    records: { 'users/rosa': records['users/rosa'] },
+    actions: { 'payouts.refresh': () => ({ status: 'restricted' }) },
+  });
+  await openScreen('Payouts');
+  await press('Update your details');
+  await settle();
+  expect(gateway.setUpPayouts).toHaveBeenCalledTimes(1);
+});

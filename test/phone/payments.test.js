@@ -30,6 +30,7 @@ const payment = {
   ...samplePayment,
   id: 'card-150000',
   leaseId: 'lease',
+  methodKind: 'card',
   status: 'processing',
   settledAt: null,
   amountCents: 150000,
@@ -81,7 +82,10 @@ async function previewFee(amountCents, { id: kind }, { leaseId }) {
   };
 }
 
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+async function press(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+  await settle();
+}
 
 async function openPay(confirm, actions) {
   Object.assign(gateway, { previewFee, confirm: jest.fn(confirm) });
@@ -108,7 +112,6 @@ test('two taps pay the rent, with the id on disk first, and the receipt follows 
   await act(async () => server.put(`payments/${payment.id}`, { ...payment, status: 'succeeded' }));
   await screen.findByText('February rent is paid');
   await press('Copy confirmation number');
-  await settle();
   expect(setStringAsync).toHaveBeenCalledWith(payment.confirmationNumber);
 });
 
@@ -157,6 +160,5 @@ test('a landlord opens the processor’s sheet from Payouts', async () => {
   });
   await openScreen('Payouts');
   await press('Update your details');
-  await settle();
   expect(gateway.setUpPayouts).toHaveBeenCalledTimes(1);
 });

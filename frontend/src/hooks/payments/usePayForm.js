@@ -71,7 +71,7 @@ export function usePayForm({ lease: liveLease, methods, invoiceId }) {
     acknowledge,
     refusal,
     sending,
-    canConfirm: online && Boolean(fees.preview) && !balanceChanged,
+    canConfirm: online && Boolean(fees.preview) && !balanceChanged && !adding,
     confirm: () => send(fees.preview, fees.retry),
   };
 }

@@ -9,6 +9,7 @@ import {
   takeBack,
   voidInvoice,
 } from './account.js';
+import { onDepositCents, splitDeposit } from './deposit.js';
 import { isRemainder, unpaidCents } from './invoices.js';
 
 const BLANK_ENTRY = {
@@ -18,6 +19,7 @@ const BLANK_ENTRY = {
   confirmationNumber: null,
   note: null,
   collectedCents: 0,
+  depositCents: 0,
   feeCents: 0,
   allocations: [],
 };
@@ -78,14 +80,32 @@ export class Journal {
     this.lease = { ...this.lease, ...fields };
   }
 
-  post(account, { date = this.today, ...details }) {
+  append(account, { date = this.today, ...details }) {
     const amountCents = netOwedCents(account) - netOwedCents(this.account);
     const sequence = (this.lease.entryCount ?? 0) + 1;
-    this.account = account;
-    this.changeLease({ entryCount: sequence });
     const entry = { ...BLANK_ENTRY, ...details, sequence, date, month: monthOf(date), amountCents };
-    this.entries.push({ ...entry, balanceAfterCents: netOwedCents(account) });
+    const revisedOn = entry.month < monthOf(this.today) ? this.today : null;
+    this.account = account;
+    this.changeLease({
+      entryCount: sequence,
+      depositHeldCents: (this.lease.depositHeldCents ?? 0) + entry.depositCents,
+    });
+    this.entries.push({ ...entry, revisedOn, balanceAfterCents: netOwedCents(account) });
     return this.entries.at(-1);
+  }
+
+  /** Splits `cashCents` into deposit and rent. Credit that moves onto or off a deposit gets an entry of its own. */
+  post(account, { cashCents = 0, ...details }) {
+    const depositCents = this.lease.depositSettled
+      ? 0
+      : onDepositCents(account) - onDepositCents(this.account);
+    const split = { collectedCents: cashCents - depositCents, depositCents };
+    if (cashCents !== 0) return this.append(account, { ...details, ...split });
+
+    const entry = this.append(account, details);
+    const label = depositCents > 0 ? 'Credit moved to the deposit' : 'Deposit moved to credit';
+    if (depositCents !== 0) this.append(account, { type: 'deposit_moved', label, ...split });
+    return entry;
   }
 
   charge({ id, kind, label, dueDate, amountCents }, details) {
@@ -162,7 +182,7 @@ export class Journal {
     return this.post(account, {
       ...facts,
       type: 'payment',
-      collectedCents: amountCents,
+      cashCents: amountCents,
       feeCents,
       allocations,
       ...details,
@@ -177,7 +197,7 @@ export class Journal {
     );
     return this.post(account, {
       ...publicFacts(payment),
-      collectedCents: 0 - amountCents,
+      cashCents: 0 - amountCents,
       allocations,
       ...details,
     });
@@ -187,6 +207,17 @@ export class Journal {
   returnPayment(payment, details) {
     const entry = { type: 'return', label: 'Payment returned', feeCents: 0 - payment.feeCents, ...details };
     return this.withdraw(payment, payment.amountCents - payment.refundedCents, entry);
+  }
+
+  /** A recorded payment was a mistake. It leaves the month in which it was counted. */
+  reverse(payment, details) {
+    const entry = {
+      type: 'reversal',
+      label: `${payment.methodLabel} reversed`,
+      date: payment.date,
+      ...details,
+    };
+    return this.withdraw(payment, payment.amountCents, entry);
   }
 
   /** Credit covers a refund first. Unless the rest is `owedAgain`, the invoices that it reopens are credited. */
@@ -200,6 +231,28 @@ export class Journal {
       if (reopenedCents > 0) this.waive(invoice, reopenedCents, 'Waived with the refund');
     });
     return entry;
+  }
+
+  /** What is held pays all that is owed, and the rest goes back. The invoice stays paid, for a late return to find. */
+  settleDeposit(invoice, details) {
+    this.include([invoice]);
+    const neverPaidCents = unpaidCents(this.account.invoices.find(({ id }) => id === invoice.id));
+    if (neverPaidCents > 0) this.waive(invoice, neverPaidCents, 'Deposit no longer due');
+
+    const split = splitDeposit({ ...this.lease, ...summarise(this.account) });
+    const { appliedCents, returnedCents } = split;
+    this.changeLease({ depositSettled: true });
+    if (appliedCents > 0) {
+      this.credit(
+        { label: 'Paid from the deposit', amountCents: appliedCents },
+        { type: 'deposit_applied', collectedCents: appliedCents, depositCents: -appliedCents },
+      );
+    }
+    if (returnedCents > 0) {
+      const entry = { type: 'deposit_returned', label: 'Deposit returned', depositCents: -returnedCents };
+      this.append(this.account, { ...entry, ...details });
+    }
+    return split;
   }
 
   /** After a lease's end no next payment comes to take a remainder along. */

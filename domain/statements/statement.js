@@ -3,8 +3,16 @@ import { sumOf } from '../money/arithmetic.js';
 import { within } from '../properties/scope.js';
 import { firstDayOf, lastDayOf } from './periods.js';
 
-/** The ledger entries that move rent to or from the landlord. No other type is ever counted as rent. */
-export const LINE_TYPES = { payment: 'Payment', return: 'Return', refund: 'Refund' };
+/** The ledger entries that move rent or a deposit. Only their `collectedCents` is ever counted as rent. */
+export const LINE_TYPES = {
+  payment: 'Payment',
+  return: 'Return',
+  refund: 'Refund',
+  reversal: 'Reversal',
+  deposit_moved: 'Deposit transfer',
+  deposit_applied: 'Deposit applied',
+  deposit_returned: 'Deposit returned',
+};
 
 export const ALL_PROPERTIES = 'All properties';
 

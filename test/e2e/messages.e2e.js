@@ -62,8 +62,11 @@ test('a long thread loads as it is scrolled, is marked read, and keeps its draft
     leaseId,
     Array.from({ length: 45 }, (_, index) => ({ from: tenant, text: `Line ${index + 1}.` })),
   );
+  await givenLease(world, { landlord, name: 'Mill Storage', accepted: false });
   const page = await openApp(landlord);
   await openTab(page, 'Messages, 9+ unread');
+  await page.getByRole('radio', { name: 'Mill Storage' }).click();
+  await expect(page.getByRole('button', { name: 'Unit 2B' })).toHaveText([/No tenant yet.*Mill Storage/]);
   await page.getByRole('radio', { name: 'Unread' }).click();
   await openThread(page, 'Maya Okafor');
 

@@ -15,6 +15,9 @@ import { useUid } from '../../../src/hooks/useSession';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 
+// A new message does not move someone who is reading older ones.
+const HOLD_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
 function titlesFor(lease, uid) {
   if (!lease) return { title: 'Messages' };
   const who = lease.tenantIds.length > 1 ? 'With roommates' : 'Landlord';
@@ -76,6 +79,7 @@ function Conversation({ leaseId }) {
             <Bubble message={item} lease={lease} today={today} onOpenPhoto={setOpenKey} />
           )}
           onEndReached={stored.hasMore ? stored.loadMore : undefined}
+          maintainVisibleContentPosition={HOLD_PLACE}
           onEndReachedThreshold={0.3}
           initialNumToRender={12}
           windowSize={7}

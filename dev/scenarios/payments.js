@@ -51,7 +51,7 @@ export const failPayment = (world, paymentId, failureCode) =>
 
 export const refundPayment = (world, paymentId, { amountCents, owedAgain = true }) =>
   atProcessor(world, paymentId, (processor) =>
-    processor.refund({ paymentId, refundId: randomUUID(), amountCents, owedAgain }),
+    processor.refundFromDashboard({ paymentId, refundId: randomUUID(), amountCents, owedAgain }),
   );
 
 export async function givenPaid(world, tenant, details) {

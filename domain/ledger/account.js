@@ -3,6 +3,7 @@
 // `credits`. That is how a return finds its own payment's money, wherever that has gone since.
 import { sumOf } from '../money/arithmetic.js';
 import { allocate } from './allocate.js';
+import { isDeposit } from './deposit.js';
 import { oldestFirst, statusFor, unpaidCents } from './invoices.js';
 
 const total = (shares) => sumOf(shares, ({ cents }) => cents);
@@ -66,7 +67,7 @@ export function reinstateInvoice(account, invoiceId, today) {
   return applyCredit({ ...account, invoices: account.invoices.map(reopen) }, today);
 }
 
-/** Removes a source's money: its credit first, then what it paid, newest first. Other credit fills the gap. */
+/** Removes a source's money: its credit, then what it paid, newest first and a deposit last. Other credit fills the gap. */
 export function takeBack(account, { sourceId, amountCents }, today) {
   let leftCents = amountCents;
   function takeFrom(shares) {
@@ -77,7 +78,7 @@ export function takeBack(account, { sourceId, amountCents }, today) {
 
   const credits = changeShare(account.credits, { sourceId }, takeFrom(account.credits));
   const allocations = [...account.invoices]
-    .sort((a, b) => oldestFirst(b, a))
+    .sort((a, b) => isDeposit(a) - isDeposit(b) || oldestFirst(b, a))
     .map(({ id, kind, label, paidBy }) => ({ invoiceId: id, kind, label, cents: takeFrom(paidBy) }))
     .filter(({ cents }) => cents < 0);
   if (leftCents > 0) throw new Error(`${sourceId} holds ${leftCents} cents less than is being taken back.`);

@@ -17,6 +17,7 @@ const BLANK_ENTRY = {
   paymentId: null,
   payerId: null,
   confirmationNumber: null,
+  method: null,
   note: null,
   collectedCents: 0,
   depositCents: 0,
@@ -96,9 +97,7 @@ export class Journal {
 
   /** Splits `cashCents` into deposit and rent. Credit that moves onto or off a deposit gets an entry of its own. */
   post(account, { cashCents = 0, ...details }) {
-    const depositCents = this.lease.depositSettled
-      ? 0
-      : onDepositCents(account) - onDepositCents(this.account);
+    const depositCents = onDepositCents(account) - onDepositCents(this.account);
     const split = { collectedCents: cashCents - depositCents, depositCents };
     if (cashCents !== 0) return this.append(account, { ...details, ...split });
 

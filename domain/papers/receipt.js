@@ -1,5 +1,5 @@
-import { formatMoment } from '../calendar/format.js';
-import { nameOf } from '../messages/people.js';
+import { formatDate, formatMoment } from '../calendar/format.js';
+import { payerName } from '../ledger/payer.js';
 import { sumOf } from '../money/arithmetic.js';
 import { formatMoney } from '../money/format.js';
 import { creditOf, totalCents } from '../payments/amounts.js';
@@ -20,9 +20,11 @@ const STANDINGS = {
   refunded: { label: 'Refunded', tone: 'soft' },
   failed: { label: 'Failed', tone: 'bad', note: 'No money or fee was taken.' },
   returned: { label: 'Returned', tone: 'bad', note: 'The bank took this payment back.' },
+  reversed: { label: 'Reversed', tone: 'bad', note: 'This is not proof of payment.' },
 };
 
-function standingOf({ status, failure, refundedCents }) {
+function standingOf({ status, failure, reversal, refundedCents }) {
+  if (reversal) return STANDINGS.reversed;
   if (failure?.returned) return STANDINGS.returned;
   return status === 'succeeded' && refundedCents > 0 ? STANDINGS.partlyRefunded : STANDINGS[status];
 }
@@ -36,16 +38,36 @@ function chargesOf(payment) {
     [`${rest.length} more charges`, sumOf(rest, ({ cents }) => cents)],
     ['Credit toward future rent', creditOf(payment)],
   ];
-  return [...paidFor.filter(([, cents]) => cents > 0), ['Processing fee', feeCents]];
+  const fees = payment.recorded ? [] : [['Processing fee', feeCents]];
+  return [...paidFor.filter(([, cents]) => cents > 0), ...fees];
 }
+
+const IN_THE_APP = {
+  factsOf: ({ status, createdAt, settledAt, timeZone, autopay, methodLabel }) => [
+    ['Sent', momentIn(createdAt, timeZone)],
+    ['Cleared', settledAt && status !== 'failed' && formatMoment(settledAt, 'full', timeZone)],
+    ['Method', autopay ? `${methodLabel}, by autopay` : methodLabel],
+  ],
+  aboutFee: 'The fee covers payment processing. None of it comes out of the rent.',
+};
+
+const RECORDED = {
+  factsOf: ({ date, recordedAt, timeZone, methodLabel, note }) => [
+    ['Received', formatDate(date, 'full')],
+    ['Recorded', momentIn(recordedAt, timeZone)],
+    ['Method', `${methodLabel}, recorded by the landlord`],
+    ['Note', note],
+  ],
+  aboutFee: 'This was paid outside Doorsill, so it has no fee.',
+};
 
 /** `lease` adds the names and the address. A tenant who has left it still gets their receipts. */
 export function receiptPaper({ payment, lease, today }) {
-  const { confirmationNumber, createdAt, settledAt, refundedCents, timeZone } = payment;
+  const { confirmationNumber, refundedCents } = payment;
   const { note, ...status } = standingOf(payment);
-  const hasCleared = settledAt && payment.status !== 'failed';
+  const { factsOf, aboutFee } = payment.recorded ? RECORDED : IN_THE_APP;
   const people = lease
-    ? [{ label: 'From', lines: [nameOf(lease, payment.tenantId)] }, landlordParty('To', lease)]
+    ? [{ label: 'From', lines: [payerName(lease, payment.tenantId)] }, landlordParty('To', lease)]
     : [];
 
   return paper({
@@ -58,13 +80,11 @@ export function receiptPaper({ payment, lease, today }) {
       parties([...people, rentalParty({ ...lease, ...payment })]),
       facts([
         ['Confirmation number', confirmationNumber],
-        ['Sent', momentIn(createdAt, timeZone)],
-        ['Cleared', hasCleared && formatMoment(settledAt, 'full', timeZone)],
-        ['Method', payment.autopay ? `${payment.methodLabel}, by autopay` : payment.methodLabel],
+        ...factsOf(payment),
         ['Refunded', refundedCents > 0 && formatMoney(refundedCents)],
       ]),
       amounts(chargesOf(payment), 'Total'),
-      footnote('The fee covers payment processing. None of it comes out of the rent.'),
+      footnote(aboutFee),
     ],
   });
 }

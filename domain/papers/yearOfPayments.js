@@ -1,4 +1,5 @@
 import { dateAt, formatDate } from '../calendar/format.js';
+import { isDeposit } from '../ledger/deposit.js';
 import { sumOf } from '../money/arithmetic.js';
 import { formatMoney } from '../money/format.js';
 import { isInFlight } from '../payments/status.js';
@@ -18,11 +19,24 @@ const COLUMNS = [
 const sentOn = ({ createdAt, timeZone }) => dateAt(createdAt, timeZone);
 const keptCents = ({ amountCents, refundedCents }) => amountCents - refundedCents;
 
+/** A refund reaches the deposit last. */
+const depositCentsOf = (payment) =>
+  Math.min(
+    keptCents(payment),
+    sumOf(payment.allocations.filter(isDeposit), ({ cents }) => cents),
+  );
+
+const rentCentsOf = (payment) => keptCents(payment) - depositCentsOf(payment);
+
 /** Whether a list of payments, newest first, holds all of `year`. */
 export const reachesBackThrough = (year, { data, hasMore }) => !hasMore || yearOf(sentOn(data.at(-1))) < year;
 
 function purposeOf({ allocations, refundedCents }) {
-  const purpose = allocations.map(({ label }) => label).join(', ') || 'Paid ahead';
+  const purpose =
+    allocations
+      .filter((part) => !isDeposit(part))
+      .map(({ label }) => label)
+      .join(', ') || 'Paid ahead';
   return refundedCents > 0 ? `${purpose} (after a refund of ${formatMoney(refundedCents)})` : purpose;
 }
 
@@ -31,7 +45,7 @@ const rowOf = (payment) => [
   purposeOf(payment),
   payment.confirmationNumber,
   formatMoney(payment.feeCents),
-  formatMoney(keptCents(payment)),
+  formatMoney(rentCentsOf(payment)),
 ];
 
 const leaseBlocks = ({ payments, lease, tenantName }) => [
@@ -48,7 +62,7 @@ const leaseBlocks = ({ payments, lease, tenantName }) => [
       '',
       '',
       formatMoney(sumOf(payments, ({ feeCents }) => feeCents)),
-      formatMoney(sumOf(payments, keptCents)),
+      formatMoney(sumOf(payments, rentCentsOf)),
     ],
   }),
 ];
@@ -56,8 +70,10 @@ const leaseBlocks = ({ payments, lease, tenantName }) => [
 /** What a tenant paid in `year`, lease by lease. A payment counts in the year it was sent, as in their history. */
 export function yearOfPaymentsPaper({ year, payments, leases, tenantName, today }) {
   const ofYear = payments.filter((payment) => yearOf(sentOn(payment)) === year);
-  const cleared = ofYear
-    .filter(({ status }) => status === 'succeeded')
+  const succeeded = ofYear.filter(({ status }) => status === 'succeeded');
+  const depositCents = sumOf(succeeded, depositCentsOf);
+  const cleared = succeeded
+    .filter((payment) => rentCentsOf(payment) > 0)
     .sort((a, b) => a.createdAt - b.createdAt);
   const inFlightCents = sumOf(ofYear.filter(isInFlight), keptCents);
   const blocksFor = (leaseId) =>
@@ -76,13 +92,15 @@ export function yearOfPaymentsPaper({ year, payments, leases, tenantName, today 
     blocks: [
       figure({
         label: 'Total paid, before fees',
-        cents: sumOf(cleared, keptCents),
+        cents: sumOf(cleared, rentCentsOf),
         status: { label: counted(cleared.length, 'payment') },
       }),
       ...[...new Set(cleared.map(({ leaseId }) => leaseId))].flatMap(blocksFor),
       footnote(
-        'This lists the payments made through Doorsill that cleared and were not returned or refunded in full.',
+        'This lists the payments that cleared through Doorsill or were recorded by the landlord, and were not returned, reversed or refunded in full.',
       ),
+      depositCents > 0 &&
+        footnote(`Another ${formatMoney(depositCents)} was paid as a deposit, which is not rent.`),
       inFlightCents > 0 && footnote(`Another ${formatMoney(inFlightCents)} is still on its way.`),
     ],
   });

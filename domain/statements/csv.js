@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { unitName } from '../words.js';
-import { LINE_TYPES, netCentsOf } from './statement.js';
+import { lineName, netCentsOf } from './statement.js';
 
 // Without it Excel reads the file in the machine's own code page, and "Café" is garbled.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -12,7 +12,7 @@ const dollars = (cents) => (cents / 100).toFixed(2);
 
 const COLUMNS = {
   Date: (line) => line.date,
-  Type: (line) => LINE_TYPES[line.type],
+  Type: lineName,
   Property: (line) => line.propertyName,
   // A bare "1-2" or "007" would turn into a date or a number.
   Unit: (line) => unitName(line.unitLabel),
@@ -21,6 +21,9 @@ const COLUMNS = {
   'Rent collected': (line) => dollars(line.collectedCents),
   'Fee paid by tenant': (line) => dollars(line.feeCents),
   Net: (line) => dollars(netCentsOf(line)),
+  'Deposit held': (line) => dollars(line.depositCents),
+  Note: (line) => line.note,
+  Revised: (line) => line.revisedOn,
 };
 
 /** One row for each line and no row of totals, so that a column can be sorted and summed as it stands. */

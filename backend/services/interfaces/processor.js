@@ -18,7 +18,7 @@ export const PROCESSOR_METHODS = [
   'charge', // (order) → charge, the same one for the same key
   'getCharge', // (paymentId) → charge or null
   'cancelCharge', // (order) → charge. Unless money has begun to move, it fails and its key can never charge
-  'refund', // ({ paymentId, refundId, amountCents, owedAgain }) → charge, once for each refundId
+  'refund', // ({ paymentId, refundId, amountCents, owedAgain }) → charge, once for each id. One refused is not on it
   'openPayoutAccount', // (landlordId) → payout account as it stands, made on first use
   'startPayoutSetup', // (payoutAccountId) → { clientSecret }
   'readEvent', // ({ body, headers }) → { id, subject, reference }, or null unless the signature holds

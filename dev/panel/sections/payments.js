@@ -12,7 +12,11 @@ function controlsFor(
   const leftCents = amountCents - refundedCents;
   const refund = (cents) =>
     button(`Refund ${dollars(cents)}`, () =>
-      processor.refund({ paymentId: id, refundId: `panel_${refundedCents}`, amountCents: cents }),
+      processor.refundFromDashboard({
+        paymentId: id,
+        refundId: `panel_${refundedCents}`,
+        amountCents: cents,
+      }),
     );
 
   if (status === 'pending') return nextAction ? 'Waiting for the tenant’s approval' : 'Waiting for an answer';

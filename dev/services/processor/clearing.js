@@ -63,12 +63,11 @@ export function createClearing({ state, clock, emit, later }) {
     fail: async (paymentId, failureCode) =>
       bounce(chargeIn(['processing', 'succeeded'], paymentId), failureCode ?? 'insufficient_funds'),
     async refund({ paymentId, refundId, amountCents, owedAgain = true }) {
-      const charge = chargeIn(['succeeded'], paymentId);
-      if (charge.refunds.some(({ id }) => id === refundId)) return viewOf(charge);
+      const charge = chargeIn(['succeeded', 'returned'], paymentId);
+      if (!Number.isInteger(amountCents) || amountCents < 1) throw new Error('A refund is in whole cents.');
+      const isNew = charge.refunds.every(({ id }) => id !== refundId);
       const leftCents = charge.payoutCents - sumOf(charge.refunds, (refund) => refund.amountCents);
-      if (!Number.isInteger(amountCents) || amountCents < 1 || amountCents > leftCents) {
-        throw new Error(`A refund of this charge is from 1 to ${leftCents} cents.`);
-      }
+      if (!isNew || charge.status === 'returned' || amountCents > leftCents) return viewOf(charge);
       return change(charge, { refunds: [...charge.refunds, { id: refundId, amountCents, owedAgain }] });
     },
   };

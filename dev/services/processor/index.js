@@ -34,6 +34,8 @@ export function createLocalProcessor(surroundings) {
     ...charges,
     charge: overTheNetwork(charges.charge),
     cancelCharge: overTheNetwork(charges.cancelCharge),
+    refund: overTheNetwork(clearing.refund),
+    refundFromDashboard: clearing.refund,
     getFaults: async () => ({ ...faults }),
     setFaults: async (changes) => void Object.assign(faults, changes),
     /** Does what the clock has made due: settlements, returns and late webhooks. */

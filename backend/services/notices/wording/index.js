@@ -2,6 +2,7 @@ import account from './account.js';
 import autopay from './autopay.js';
 import documents from './documents.js';
 import leases from './leases.js';
+import ledger from './ledger.js';
 import messages from './messages.js';
 import payments from './payments.js';
 import reminders from './reminders.js';
@@ -17,6 +18,7 @@ export const WORDING = {
   ...autopay,
   ...documents,
   ...leases,
+  ...ledger,
   ...messages,
   ...payments,
   ...reminders,

@@ -1,3 +1,4 @@
+import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { failureFor } from '@doorsill/domain/payments/failures.js';
 import { placeOf } from '@doorsill/domain/words.js';
@@ -33,6 +34,13 @@ function explain({ failure }) {
   return `${reason} ${advice}`;
 }
 
+const whereRefundIs = ({ recorded, methodLabel }, place) =>
+  recorded
+    ? `Your landlord recorded paying this back to you for ${place}.`
+    : `Your refund for ${place} is on its way to ${methodLabel}. It can take up to 10 business days.`;
+
+const recordedAs = ({ methodKind, date }) => `your ${methodKind} payment of ${formatDate(date, 'medium')}`;
+
 export default {
   paymentSucceeded: toTenant(({ payment, amount, place }) => ({
     tone: 'good',
@@ -50,9 +58,19 @@ export default {
     body: `${amount} for ${place} no longer counts as paid. ${explain(payment)}`,
     urgent: true,
   })),
-  paymentRefunded: toTenant(({ payment, amount, place }) => ({
+  paymentRecorded: toTenant(({ payment, amount, place }) => ({
+    tone: 'good',
+    title: `Your landlord received ${amount}`,
+    body: `They recorded ${recordedAs(payment)} for ${place}, with no fee. Confirmation number ${payment.confirmationNumber}.`,
+  })),
+  paymentReversed: toTenant(({ payment, amount, place }) => ({
+    title: 'A recorded payment was reversed',
+    body: `Your landlord reversed ${recordedAs(payment)}, so ${amount} for ${place} no longer counts as paid. Their reason: ${payment.reversal.reason}`,
+    urgent: true,
+  })),
+  paymentRefunded: toTenant(({ payment, amount, place, owedAgainCents }) => ({
     title: `${amount} was refunded`,
-    body: `Your refund for ${place} is on its way to ${payment.methodLabel}. It can take up to 10 business days.`,
+    body: `${whereRefundIs(payment, place)}${owedAgainCents > 0 ? ` ${formatMoney(owedAgainCents)} is owed again.` : ''}`,
   })),
 
   rentReceived: toLandlord(({ payerName, amount, place }) => ({
@@ -73,6 +91,11 @@ export default {
   rentRefunded: toLandlord(({ payerName, amount, place }) => ({
     title: `${amount} refunded`,
     body: `${amount} for ${place} is on its way back to ${payerName}.`,
+  })),
+  refundRefused: toLandlord(({ payerName, amount, place }) => ({
+    tone: 'bad',
+    title: 'A refund didn’t go through',
+    body: `The payment processor refused your refund of ${amount} to ${payerName} for ${place}. No money moved.`,
   })),
 
   payoutsReady: aboutPayouts({

@@ -1,0 +1,93 @@
+import { nextCheckAt } from '@doorsill/domain/payments/status.js';
+import { invoicesPaidBy, postToLedger } from '../ledger/postToLedger.js';
+import { readRecord } from '../records.js';
+import { announceStep } from './announceStep.js';
+
+const failed = ({ status, failureCode }) => ({
+  status: 'failed',
+  failure: { code: failureCode, returned: status === 'returned' },
+});
+
+const succeeded = ({ allocations }, settledAt) => ({
+  status: 'succeeded',
+  settledAt,
+  allocations,
+  invoiceId: allocations[0]?.invoiceId ?? null,
+});
+
+/** Each step tells the journal what happened, and gives the payment's changed fields. */
+const STEPS = {
+  awaitCheck: ({ charge }) => ({ nextAction: charge.nextAction }),
+  process: () => ({ status: 'processing' }),
+  settle: ({ journal, payment, now }) => succeeded(journal.settle(payment), now),
+  record({ journal, payment }) {
+    const { date, note, methodKind: method, methodLabel: label } = payment;
+    return succeeded(journal.settle(payment, { date, note, method, label }), payment.createdAt);
+  },
+  fail({ journal, payment, charge }) {
+    journal.release(payment.id);
+    return failed(charge);
+  },
+  return({ journal, payment, charge }) {
+    journal.returnPayment(payment);
+    return failed(charge);
+  },
+  reverse({ journal, payment, step: { reason }, now }) {
+    journal.reverse(payment, { note: reason });
+    return { status: 'failed', reversal: { reason, reversedAt: now } };
+  },
+  refund({ journal, payment, step }) {
+    journal.refund(payment, step);
+    const refundedCents = payment.refundedCents + step.amountCents;
+    return {
+      status: refundedCents === payment.amountCents ? 'refunded' : 'succeeded',
+      refundedCents,
+      refundIds: [...payment.refundIds, step.id],
+    };
+  },
+};
+
+/** Closes the payment's refund order, whether it was made or refused, and gives the payment without it. */
+export function closeRefundOrder(work, lease, payment) {
+  work.update(`leases/${lease.id}`, { refundsUnderWay: lease.refundsUnderWay - 1 });
+  return { ...payment, pendingRefund: null };
+}
+
+export function savePayment(work, { now }, payment) {
+  const saved = { ...payment, checkAt: nextCheckAt(payment, now) };
+  work.update(`payments/${payment.id}`, saved);
+  return saved;
+}
+
+/** Invoices read after a rival's posting do not fit the lease in hand. Holding that lease has the work decide again. */
+async function isOvertaken(work, context, { id, entryCount }) {
+  const path = `leases/${id}`;
+  const overtaken = (await readRecord(context, path)).entryCount !== entryCount;
+  if (overtaken) work.hold(path);
+  return overtaken;
+}
+
+/** The one function that moves a payment's status. `work` must have read `lease`, and read or made the payment. */
+export async function takeSteps(work, context, { payment: before, lease, steps, charge }) {
+  let payment = before;
+  function takeAll(journal) {
+    for (const step of steps) {
+      payment = { ...payment, ...STEPS[step.type]({ journal, payment, charge, step, now: context.now }) };
+      announceStep(work, context, { step, before, payment, lease });
+    }
+  }
+
+  if (steps.every(({ type }) => type === 'awaitCheck' || type === 'process')) {
+    takeAll();
+  } else {
+    const paidInvoices = before.settledAt ? await invoicesPaidBy(work, context, before.id) : [];
+    if (before.settledAt && (await isOvertaken(work, context, lease))) return before;
+    postToLedger(work, context, lease, (journal) => {
+      journal.include(paidInvoices);
+      takeAll(journal);
+    });
+  }
+
+  const isOrderMet = payment.refundIds.includes(payment.pendingRefund?.id);
+  return savePayment(work, context, isOrderMet ? closeRefundOrder(work, lease, payment) : payment);
+}

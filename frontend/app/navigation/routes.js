@@ -4,6 +4,7 @@ import documents from '../screens/documents/routes';
 import history from '../screens/history/routes';
 import landlord from '../screens/landlord/routes';
 import leases from '../screens/leases/routes';
+import ledger from '../screens/ledger/routes';
 import messages from '../screens/messages/routes';
 import notices from '../screens/notices/routes';
 import payments from '../screens/payments/routes';
@@ -23,6 +24,7 @@ export const ROUTES = Object.assign(
   history,
   landlord,
   leases,
+  ledger,
   messages,
   notices,
   payments,

@@ -5,6 +5,7 @@ import documents from './documents';
 import history from './history';
 import landlord from './landlord';
 import leases from './leases';
+import ledger from './ledger';
 import messages from './messages';
 import notices from './notices';
 import payments from './payments';
@@ -19,6 +20,7 @@ const AREAS = [
   history,
   landlord,
   leases,
+  ledger,
   messages,
   notices,
   payments,

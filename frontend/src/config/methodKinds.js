@@ -7,3 +7,7 @@ export const METHOD_KINDS = {
   },
   card: { name: 'Card', feeName: 'Card fee', icon: 'card-outline', speed: 'clears today' },
 };
+
+const OUTSIDE_ICONS = { check: 'create-outline', cash: 'cash-outline', transfer: 'swap-horizontal-outline' };
+
+export const methodIcon = (kind) => OUTSIDE_ICONS[kind] ?? METHOD_KINDS[kind].icon;

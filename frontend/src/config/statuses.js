@@ -8,6 +8,8 @@ export const STATUSES = {
     succeeded: look('Succeeded', 'good', 'checkmark-circle'),
     failed: look('Failed', 'bad', 'alert-circle'),
     refunded: look('Refunded', 'soft', 'arrow-undo'),
+    returned: look('Returned', 'bad', 'alert-circle'),
+    reversed: look('Reversed', 'bad', 'close-circle'),
   },
   invoice: {
     open: look('Open', 'waiting', 'time'),
@@ -32,3 +34,5 @@ export const STATUSES = {
     resolved: look('Resolved', 'good', 'checkmark-circle'),
   },
 };
+
+export const paymentLook = ({ status, reversal }) => STATUSES.payment[reversal ? 'reversed' : status];

@@ -3,8 +3,8 @@ import { formatMoney } from '@doorsill/domain/money/format.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { Chip, Money, Row, Text } from '../../../src/components';
-import { METHOD_KINDS } from '../../../src/config/methodKinds';
-import { STATUSES } from '../../../src/config/statuses';
+import { methodIcon } from '../../../src/config/methodKinds';
+import { paymentLook } from '../../../src/config/statuses';
 import { useCurrentLease } from '../../../src/hooks/useLease';
 
 function describeFee({ status, feeCents }) {
@@ -17,17 +17,18 @@ export function PaymentRow({ payment, brief }) {
   const { navigate } = useNavigation();
   const isForAnotherLease = useCurrentLease().data?.id !== payment.leaseId;
   const date = formatMoment(payment.createdAt, 'short', payment.timeZone);
+  const how = payment.recorded ? payment.methodLabel : payment.autopay && 'Autopay';
 
   return (
     <Row
-      icon={brief && METHOD_KINDS[payment.methodKind].icon}
+      icon={brief && methodIcon(payment.methodKind)}
       title={brief ? date : `${date} · ${describeFee(payment)}`}
-      detail={`${payment.confirmationNumber}${payment.autopay ? ' · Autopay' : ''}`}
+      detail={[payment.confirmationNumber, how].filter(Boolean).join(' · ')}
       onPress={() => navigate('Receipt', { paymentId: payment.id })}
       trailing={
         <>
           <Money cents={payment.amountCents} />
-          <Chip {...STATUSES.payment[payment.status]} />
+          <Chip {...paymentLook(payment)} />
         </>
       }
     >

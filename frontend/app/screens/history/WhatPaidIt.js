@@ -1,4 +1,5 @@
 import { formatDate } from '@doorsill/domain/calendar/format.js';
+import { nameOf } from '@doorsill/domain/messages/people.js';
 import { useNavigation } from '@react-navigation/native';
 import { Chevron, Money, Row, RowCard, Section } from '../../../src/components';
 import { useUid } from '../../../src/hooks/useSession';
@@ -22,7 +23,7 @@ export function WhatPaidIt({ invoice, lease }) {
             tone="good"
             title={
               share.payerId && share.payerId !== uid
-                ? `${share.label} from ${lease.names[share.payerId]}`
+                ? `${share.label} from ${nameOf(lease, share.payerId)}`
                 : share.label
             }
             detail={[formatDate(share.date), share.confirmationNumber].filter(Boolean).join('\n')}

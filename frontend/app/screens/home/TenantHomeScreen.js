@@ -37,6 +37,13 @@ function LeaseOverview({ lease }) {
       <RowCard>
         {(lease.status === 'active' || lease.balanceCents > 0) && <AutopayRow lease={lease} />}
         <UpcomingRow lease={lease} />
+        {lease.depositHeldCents > 0 && (
+          <Row
+            icon="lock-closed-outline"
+            title="Deposit"
+            detail={`${formatMoney(lease.depositHeldCents)} held by your landlord`}
+          />
+        )}
       </RowCard>
       <OpenCharges lease={lease} />
       <RecentPayments />

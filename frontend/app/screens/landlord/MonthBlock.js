@@ -32,14 +32,15 @@ function Opener({ children, ...touchable }) {
 
 function Note({ onPress, children }) {
   const styles = useStyles();
+  const words = (
+    <Text variant="caption" style={styles.note}>
+      {children}
+    </Text>
+  );
   return (
     <>
       <Divider />
-      <Opener onPress={onPress}>
-        <Text variant="caption" style={styles.note}>
-          {children}
-        </Text>
-      </Opener>
+      {onPress ? <Opener onPress={onPress}>{words}</Opener> : words}
     </>
   );
 }
@@ -47,7 +48,7 @@ function Note({ onPress, children }) {
 function Figures({ figures, books: { month, propertyId } }) {
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const { collectedCents, outstandingCents, inFlightCents, upcomingCents } = figures;
+  const { collectedCents, outstandingCents, inFlightCents, upcomingCents, depositHeldCents } = figures;
   const monthName = formatDate(month, 'month');
   const scope = propertyId && { propertyId };
   const openList = (list) => () => navigate('LateLeases', { list, ...scope });
@@ -72,6 +73,9 @@ function Figures({ figures, books: { month, propertyId } }) {
         <Note onPress={openList('upcoming')}>
           {formatMoney(upcomingCents)} is billed and due after {monthName}.
         </Note>
+      )}
+      {depositHeldCents > 0 && (
+        <Note>{formatMoney(depositHeldCents)} is held in deposits, apart from rent.</Note>
       )}
     </MoneyBlock>
   );

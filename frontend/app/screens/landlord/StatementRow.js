@@ -1,43 +1,52 @@
 import { formatDate } from '@doorsill/domain/calendar/format.js';
-import { nameOf } from '@doorsill/domain/messages/people.js';
+import { payerName } from '@doorsill/domain/ledger/payer.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
+import { lineName } from '@doorsill/domain/statements/statement.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { Chip, Money, Row, Text } from '../../../src/components';
+import { ENTRY_LOOKS } from '../../../src/config/entryLooks';
 import { useLease } from '../../../src/hooks/useLease';
 
-const LOOKS = {
-  payment: { icon: 'arrow-down', tone: 'good' },
-  return: { icon: 'alert-circle-outline', tone: 'bad', label: 'Returned' },
-  refund: { icon: 'arrow-undo-outline', tone: 'waiting', label: 'Refunded' },
-};
+const UNDONE = { return: 'Returned', refund: 'Refunded', reversal: 'Reversed' };
+
+function Kind({ entry }) {
+  const { type, method, feeCents } = entry;
+  if (UNDONE[type]) return <Chip label={UNDONE[type]} tone={ENTRY_LOOKS[type].tone} />;
+  const wasPaidInApp = type === 'payment' && !method;
+  return <Text variant="caption">{wasPaidInApp ? `Fee ${formatMoney(feeCents)}` : lineName(entry)}</Text>;
+}
+
+function depositNote({ type, collectedCents, depositCents }) {
+  if (!depositCents || type === 'deposit_applied') return null;
+  return collectedCents ? `Deposit ${formatMoney(depositCents)}, not rent` : 'Deposit, not rent';
+}
 
 export function StatementRow({ entry }) {
   const { navigate } = useNavigation();
-  const { leaseId, payerId, date, confirmationNumber, collectedCents, feeCents } = entry;
+  const { id, leaseId, paymentId, date, confirmationNumber, collectedCents, revisedOn } = entry;
   const lease = useLease(leaseId).data;
-  const { icon, tone, label } = LOOKS[entry.type];
+  const notes = [
+    [formatDate(date), confirmationNumber].filter(Boolean).join(' · '),
+    depositNote(entry),
+    revisedOn && `Entered ${formatDate(revisedOn, 'medium')}`,
+  ];
 
   return (
     <Row
-      icon={icon}
-      tone={tone}
-      title={lease ? nameOf(lease, payerId) : entry.label}
+      {...ENTRY_LOOKS[entry.type]}
+      title={lease ? payerName(lease, entry.payerId) : entry.label}
       detail={lease && placeOf(lease)}
       lines={2}
       trailing={
         <>
-          <Money cents={collectedCents} />
-          {label ? (
-            <Chip label={label} tone={tone} />
-          ) : (
-            <Text variant="caption">Fee {formatMoney(feeCents)}</Text>
-          )}
+          <Money cents={collectedCents || entry.depositCents} tone={collectedCents ? 'text' : 'soft'} />
+          <Kind entry={entry} />
         </>
       }
-      onPress={() => navigate('Lease', { leaseId })}
+      onPress={() => (paymentId ? navigate('LedgerEntry', { entryId: id }) : navigate('Lease', { leaseId }))}
     >
-      <Text variant="caption">{[formatDate(date), confirmationNumber].filter(Boolean).join(' · ')}</Text>
+      <Text variant="caption">{notes.filter(Boolean).join('\n')}</Text>
     </Row>
   );
 }

@@ -1,7 +1,8 @@
+import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { periodName } from '@doorsill/domain/statements/periods.js';
 import { netCentsOf } from '@doorsill/domain/statements/statement.js';
 import { StyleSheet } from 'react-native';
-import { Divider, Fact, ListScreen, MoneyBlock, Text } from '../../../src/components';
+import { Banner, Divider, Fact, ListScreen, MoneyBlock, Text } from '../../../src/components';
 import { useStatement } from '../../../src/hooks/landlord/useStatement';
 import { StatementChoice } from './StatementChoice';
 import { StatementExport } from './StatementExport';
@@ -15,12 +16,18 @@ function Totals({ totals }) {
       <Divider style={styles.divider} />
       <Fact label="Net to you" cents={netCentsOf(totals)} total />
       <Text variant="caption">Fees are never taken out of your rent.</Text>
+      {Boolean(totals.depositCents) && (
+        <>
+          <Divider style={styles.divider} />
+          <Fact label="Change in deposits held" cents={totals.depositCents} />
+        </>
+      )}
     </MoneyBlock>
   );
 }
 
 export function StatementScreen({ route, navigation }) {
-  const { scope, thisMonth, totals, entries } = useStatement(route.params);
+  const { scope, thisMonth, totals, entries, revisedOn } = useStatement(route.params);
   return (
     <ListScreen
       title="Owner statement"
@@ -30,6 +37,13 @@ export function StatementScreen({ route, navigation }) {
       header={
         <>
           <StatementChoice scope={scope} thisMonth={thisMonth} onChange={navigation.setParams} />
+          {totals && revisedOn && (
+            <Banner
+              icon="create-outline"
+              title={`Revised ${formatDate(revisedOn, 'medium')}.`}
+              message={`A payment was recorded or reversed after ${periodName(scope.period)} had ended.`}
+            />
+          )}
           {totals && <Totals totals={totals} />}
         </>
       }

@@ -2,22 +2,21 @@ import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { Money, Row, Text } from '../../../src/components';
+import { ENTRY_LOOKS } from '../../../src/config/entryLooks';
 import { useUid } from '../../../src/hooks/useSession';
 
-const LOOKS = {
-  charge: { icon: 'receipt-outline', tone: 'brand' },
-  payment: { icon: 'checkmark-circle-outline', tone: 'good' },
-  credit: { icon: 'pricetag-outline', tone: 'good' },
-  void: { icon: 'ban-outline', tone: 'soft' },
-  return: { icon: 'alert-circle-outline', tone: 'bad' },
-  refund: { icon: 'arrow-undo-outline', tone: 'waiting' },
-};
-
-/** A payer's own payment opens its receipt, which nobody else can read. Anything else opens its invoice. */
+/** A payment opens its receipt for the payer, and its refunds for the landlord. Anything else opens its invoice. */
 function destinationOf(entry, uid) {
   if (entry.payerId === uid) return ['Receipt', { paymentId: entry.paymentId }];
+  if (entry.paymentId && entry.landlordId === uid) return ['LedgerEntry', { entryId: entry.id }];
   const invoiceId = entry.invoiceId ?? entry.allocations[0]?.invoiceId;
   return invoiceId ? ['Invoice', { invoiceId }] : null;
+}
+
+/** A deposit that only changes hands leaves the balance as it was. */
+function toneOf({ type, amountCents }) {
+  if (amountCents === 0) return 'soft';
+  return type === 'payment' ? 'good' : 'text';
 }
 
 export function LedgerRow({ entry, lease }) {
@@ -29,13 +28,13 @@ export function LedgerRow({ entry, lease }) {
 
   return (
     <Row
-      {...LOOKS[type]}
+      {...ENTRY_LOOKS[type]}
       title={type === 'void' ? `${label} voided` : label}
       detail={[day, lease.names[entry.payerId]].filter(Boolean).join(' · ')}
       onPress={destination && (() => navigate(...destination))}
       trailing={
         <>
-          <Money cents={amountCents} tone={type === 'payment' ? 'good' : 'text'} />
+          <Money cents={amountCents || Math.abs(entry.depositCents)} tone={toneOf(entry)} />
           <Text variant="caption" figures>
             {balanceAfterCents < 0 ? 'Credit' : 'Balance'} {formatMoney(Math.abs(balanceAfterCents))}
           </Text>

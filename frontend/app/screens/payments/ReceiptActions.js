@@ -39,7 +39,7 @@ export function ReceiptActions({ payment, lease, pdf }) {
       />
       {isStillOwed ? (
         <Button
-          label="Pay again"
+          label={payment.recorded ? 'Pay now' : 'Pay again'}
           disabled={!online}
           onPress={() => navigation.replace('Pay', { leaseId: lease.id })}
         />

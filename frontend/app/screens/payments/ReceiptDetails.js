@@ -3,7 +3,7 @@ import { creditOf, totalCents } from '@doorsill/domain/payments/amounts.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Card, Chip, Fact, IconTile, RowCard, Section, Text, Touchable } from '../../../src/components';
-import { STATUSES } from '../../../src/config/statuses';
+import { paymentLook } from '../../../src/config/statuses';
 import { useCopy } from '../../../src/hooks/useCopy';
 import { useEntrance } from '../../../src/hooks/useEntrance';
 import { receiptWords } from './receiptWords';
@@ -18,7 +18,7 @@ function Seal({ icon, tone }) {
 }
 
 function Headline({ payment }) {
-  const { icon, tone, title, message } = { ...STATUSES.payment[payment.status], ...receiptWords(payment) };
+  const { icon, tone, title, message } = { ...paymentLook(payment), ...receiptWords(payment) };
   const sent = (style) => formatMoment(payment.createdAt, style, payment.timeZone);
   return (
     <View aria-live="polite" style={styles.headline}>
@@ -28,7 +28,8 @@ function Headline({ payment }) {
       </Text>
       {Boolean(message) && <Text center>{message}</Text>}
       <Text variant="caption" center>
-        {sent('full')} at {sent('time')}
+        {sent('full')}
+        {payment.recorded ? ' · Recorded by your landlord' : ` at ${sent('time')}`}
         {payment.autopay && ' · Autopay'}
       </Text>
     </View>
@@ -52,7 +53,7 @@ function ConfirmationNumber({ number }) {
   );
 }
 
-function Covers({ payment }) {
+export function Covers({ payment }) {
   const creditCents = creditOf(payment);
   return (
     <Section label="What it covers">
@@ -78,16 +79,17 @@ export function ReceiptDetails({ payment }) {
       <ConfirmationNumber number={payment.confirmationNumber} />
       <RowCard>
         <Fact label="Status">
-          <Chip {...STATUSES.payment[status]} />
+          <Chip {...paymentLook(payment)} />
         </Fact>
         <Fact label="For" value={placeOf(payment)} />
         <Fact label="Method" value={payment.methodLabel} />
+        {Boolean(payment.note) && <Fact label="Note" value={payment.note} />}
         {!failed && Boolean(settledAt) && day(settledAt) !== day(createdAt) && (
           <Fact label="Cleared" value={day(settledAt)} />
         )}
         <Fact label="Amount" cents={payment.amountCents} />
         {failed ? (
-          <Fact label="Fee" value={payment.failure.returned ? 'Returned with it' : 'None taken'} />
+          <Fact label="Fee" value={payment.failure?.returned ? 'Returned with it' : 'None taken'} />
         ) : (
           <Fact label="Fee" cents={payment.feeCents} />
         )}

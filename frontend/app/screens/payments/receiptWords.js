@@ -3,8 +3,10 @@ import { formatMoney } from '@doorsill/domain/money/format.js';
 import { creditOf } from '@doorsill/domain/payments/amounts.js';
 import { failureFor } from '@doorsill/domain/payments/failures.js';
 
-const refundNote = ({ refundedCents, methodLabel }) =>
-  `${formatMoney(refundedCents)} was refunded to ${methodLabel}, and can take up to 10 business days to show. The fee isn’t refunded.`;
+const refundNote = ({ refundedCents, methodLabel, recorded }) =>
+  recorded
+    ? `Your landlord recorded paying ${formatMoney(refundedCents)} back to you.`
+    : `${formatMoney(refundedCents)} was refunded to ${methodLabel}, and can take up to 10 business days to show. The fee isn’t refunded.`;
 
 function afterword(payment) {
   if (payment.refundedCents > 0) return refundNote(payment);
@@ -44,7 +46,13 @@ const WORDS = {
         : 'Your card is being charged. This usually takes a few seconds, and you don’t have to wait here.',
   }),
   succeeded: (payment) => ({ title: paidTitle(payment), message: afterword(payment) }),
-  failed({ failure, autopay }) {
+  failed({ failure, autopay, reversal }) {
+    if (reversal) {
+      return {
+        title: 'Your landlord reversed this payment',
+        message: `It no longer counts as paid. Their reason: ${reversal.reason}`,
+      };
+    }
     const { reason, advice } = failureFor(failure.code);
     if (failure.returned) {
       return {

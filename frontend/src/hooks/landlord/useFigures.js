@@ -1,5 +1,6 @@
 // `books` is the result of `useBooks`. With a `propertyId` added, the figures are that property's alone.
 import {
+  depositsHeld,
   leasesInFlight,
   outstandingInvoices,
   statementTotals,
@@ -26,11 +27,13 @@ export const useMonthFigures = (books) =>
       useOutstandingCents(books),
       useUnpaidCents(upcomingInvoices(books), books.revision),
       useRecords({ ...leasesInFlight(books), totals: ['inFlightCents'] }, books.revision),
+      useRecords(depositsHeld(books), books.revision),
     ],
-    (collectedCents, outstandingCents, upcomingCents, { inFlightCents }) => ({
+    (collectedCents, outstandingCents, upcomingCents, { inFlightCents }, { depositHeldCents }) => ({
       collectedCents,
       outstandingCents,
       upcomingCents,
       inFlightCents,
+      depositHeldCents,
     }),
   );

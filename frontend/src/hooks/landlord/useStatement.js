@@ -1,5 +1,5 @@
 import { isPeriod } from '@doorsill/domain/statements/periods.js';
-import { statementEntries, statementTotals } from '../../stores/landlord/sources';
+import { lastRevision, statementEntries, statementTotals } from '../../stores/landlord/sources';
 import { joinRecords, useRecords } from '../useRecords';
 import { useBooks } from './useBooks';
 
@@ -8,6 +8,13 @@ export function useStatement({ propertyId, period } = {}) {
   const { landlordId, month, revision } = useBooks();
   const scope = { landlordId, propertyId, period: isPeriod(period) ? period : month };
   const totals = useRecords(statementTotals(scope), revision);
-  const entries = joinRecords([useRecords(statementEntries(scope)), totals], (list) => list);
-  return { scope, thisMonth: month, entries, totals: entries.data && totals.data };
+  const revised = useRecords(lastRevision(scope));
+  const entries = joinRecords([useRecords(statementEntries(scope)), totals, revised], (list) => list);
+  return {
+    scope,
+    thisMonth: month,
+    entries,
+    totals: entries.data && totals.data,
+    revisedOn: revised.data?.[0]?.revisedOn,
+  };
 }

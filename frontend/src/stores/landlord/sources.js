@@ -34,6 +34,11 @@ export const leasesInFlight = (scope) => ({
   orderBy: [['inFlightCents', 'desc']],
 });
 
+export const depositsHeld = (scope) => ({
+  ...leases(scope, ['depositHeldCents', '>', 0]),
+  totals: ['depositHeldCents'],
+});
+
 const unpaidInvoices =
   (comparison) =>
   ({ month, ...scope }) => ({
@@ -55,7 +60,15 @@ export const upcomingInvoices = unpaidInvoices('>');
 export const statementTotals = (scope) => ({
   collection: 'ledger',
   where: statementFilters(scope),
-  totals: ['collectedCents', 'feeCents'],
+  totals: ['collectedCents', 'depositCents', 'feeCents'],
+});
+
+/** The entry that was last added to a statement after its period had closed. */
+export const lastRevision = (scope) => ({
+  collection: 'ledger',
+  where: [...statementFilters(scope), ['revisedOn', '>', lastDayOf(scope.period)]],
+  orderBy: [['revisedOn', 'desc']],
+  limit: 1,
 });
 
 export const statementEntries = (scope) => ({

@@ -1,0 +1,24 @@
+import { dueBetween, usualDueDate } from '@doorsill/domain/ledger/oneOffs.js';
+import { chargeForm, creditForm } from '@doorsill/domain/schemas/ledger.js';
+import { useLeaseForm } from '../leases/useLeaseForm';
+import { useToday } from '../useClock';
+import { useCreatingCall } from '../useCreatingCall';
+
+const KINDS = {
+  charge: { schema: chargeForm, action: 'ledger.addCharge', sign: 1 },
+  credit: { schema: creditForm, action: 'ledger.addCredit', sign: -1 },
+};
+
+/** `owedAfterCents` is known once the form is valid, and negative where the tenant would be in credit. */
+export function useChargeForm(lease, kind) {
+  const today = useToday(lease.timeZone);
+  const { schema, action, sign } = KINDS[kind];
+  const form = useLeaseForm(lease, {
+    schema,
+    defaultValues: { label: '', amountCents: '', dueDate: usualDueDate(today) },
+    save: useCreatingCall(action),
+    done: `The ${kind} is added.`,
+  });
+  const owedAfterCents = form.input && lease.balanceCents - lease.creditCents + sign * form.input.amountCents;
+  return { form, dates: dueBetween(today), owedAfterCents };
+}

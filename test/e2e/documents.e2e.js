@@ -41,7 +41,13 @@ test('acceptance 10: the tenant opens and shares the lease that the landlord upl
   await expect(rosa.getByRole('textbox', { name: 'Name' })).toHaveValue('Signed lease');
   await pickFile(button(rosa, /Choose a file/), 'scan.pdf', lease);
   await expect(shown(rosa, 'Maya Okafor will be told')).toBeVisible();
+  const sent = expect(rosa.getByRole('progressbar', { name: 'Upload progress' })).toHaveAttribute(
+    'aria-valuenow',
+    '100',
+  );
+  await rosa.context().route('**/rentals', (route) => sent.then(() => route.continue()));
   await button(rosa, 'Upload').click();
+  await sent;
 
   await button(maya, /Signed lease.*saved on this phone/).click();
   await expect(shown(maya, 'Page 1 of 30')).toBeVisible();

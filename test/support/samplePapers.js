@@ -28,6 +28,7 @@ export const payment = {
   unitLabel: lease.unitLabel,
   timeZone: lease.timeZone,
   status: 'succeeded',
+  methodKind: 'card',
   methodLabel: 'Visa •• 4242',
   amountCents: 150000,
   feeCents: 4380,

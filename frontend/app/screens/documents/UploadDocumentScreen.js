@@ -1,7 +1,8 @@
 import { otherSideOf } from '@doorsill/domain/messages/people.js';
 import { placeOf } from '@doorsill/domain/words.js';
-import { Banner, Button, Screen } from '../../../src/components';
+import { Banner } from '../../../src/components';
 import { FormField, TileField } from '../../../src/components/form';
+import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useGoBack } from '../../../src/components/shell/TopBar';
 import { useUploadForm } from '../../../src/hooks/documents/useUploadForm';
 import { useLease } from '../../../src/hooks/useLease';
@@ -31,13 +32,13 @@ export function UploadDocumentScreen({ route: { params = {} } }) {
   const field = (name) => ({ form, name, onChange: (value) => form.change(name, value) });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title="Upload a document"
       subtitle={lease && placeOf(lease)}
       offlineNote="It will upload when you’re back online."
-      footer={<Button label="Upload" icon="cloud-upload-outline" busy={form.busy} onPress={form.submit} />}
+      submit={{ label: 'Upload', icon: 'cloud-upload-outline', disabled: false }}
     >
-      <Banner tone="bad" message={form.problem} />
       {!params.leaseId && <FormField {...field('leaseId')} as={LeasePicker} startAt={params.propertyId} />}
       {isLandlord && (
         <FormField {...field('kind')} as={TileField} label="What is it?" options={KINDS} columns={2} />
@@ -50,6 +51,6 @@ export function UploadDocumentScreen({ route: { params = {} } }) {
         placeholder={isLandlord ? 'House rules' : 'Proof of insurance'}
       />
       {lease && <Banner icon="people-outline" message={consequence(lease, form.watch('kind'), uid)} />}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -131,6 +131,7 @@ test('documents work after going offline and reloading, and leave with a sign-ou
   await pickFile(button(page, /Choose a file/), 'Renters_insurance.pdf', await makePdf());
   await button(page, 'Upload').click();
   await expect(shown(page, 'Waiting to send')).toBeVisible();
+  await expect(page).toHaveURL('/documents');
   await page.reload();
   await expect(shown(page, 'Waiting to send')).toBeVisible();
   await goOnline(page);

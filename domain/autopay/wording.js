@@ -12,7 +12,7 @@ export function authorizationWording({ lease, method, day, feeSchedule, monthly 
     `Each charge is what is still open on one month’s rent, with any rent under ${formatMoney(LIMITS.minCents)} left from before, plus a processing fee of ${describeRate(feeSchedule[method.kind])}. On rent of ${formatMoney(monthly.amountCents)} the fee is ${formatMoney(monthly.feeCents)} and the total is ${formatMoney(monthly.totalCents)}.`,
     'If the rent changes, I am told first and autopay follows it. If the fee changes, I pay the lower of the two.',
     `Autopay tries each month’s rent once, on its day or, if Doorsill is unavailable, within ${CATCH_UP_DAYS} days. If a charge fails, I am told and I pay that rent myself.`,
-    'This lasts until my lease ends or I turn autopay off. I can skip a charge or turn autopay off in the app at any time before the charge is made.',
+    'This covers the rent due up to the end of my lease. I can skip a charge or turn autopay off in the app at any time before the charge is made.',
   ].join('\n\n');
 }
 

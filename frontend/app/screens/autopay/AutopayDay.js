@@ -27,7 +27,7 @@ export function AutopayDay({
           <Banner
             tone="waiting"
             title={`The ${ordinalDay(day)} is ${lateness}.`}
-            message={`Rent is due on the ${ordinalDay(dueDay)}.`}
+            message={`Rent is due on the ${ordinalDay(dueDay)} of each month.`}
           />
         )}
       </Card>

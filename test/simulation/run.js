@@ -27,7 +27,8 @@ function readOptions() {
 const { seed, short, plant } = readOptions();
 const size = short ? SHORT : FULL;
 console.log(`Seed ${seed}: ${size.operations} operations, ${size.tenants} tenants, about ${size.days} days`);
-const { done, counts, failure } = await simulate({ ...size, seed, plant });
+const onProgress = (count) => console.log(`  the books agree after ${count}`);
+const { done, counts, failure } = await simulate({ ...size, seed, plant, onProgress });
 
 for (const group of Object.keys(counts).sort()) {
   console.log(`\n${group}`);

@@ -75,7 +75,7 @@ async function calmDown({ turnFor, wait }) {
 }
 
 /** Lives through `operations` random events in about `days`. Gives the counts, and the `failure` if there is one. */
-export async function simulate({ operations, days, ...options }) {
+export async function simulate({ operations, days, onProgress, ...options }) {
   const start = Date.parse('2027-01-01') + diceFor(options.seed).between(0, 730) * DAY;
   const world = createIsolatedWorld({ now: start });
   const simulation = startSimulation(world, options);
@@ -92,7 +92,10 @@ export async function simulate({ operations, days, ...options }) {
       if (!name) continue;
       done += 1;
       turn.count('Operations', name);
-      if (done % Math.ceil(operations / AUDITS) === 0) await audit(turn, ALWAYS);
+      if (done % Math.ceil(operations / AUDITS) === 0) {
+        await audit(turn, ALWAYS);
+        onProgress?.(done);
+      }
       wait(diceFor(options.seed, 'wait', done).between(0, (2 * days * DAY) / operations));
     }
     await calmDown(simulation);

@@ -66,19 +66,27 @@ async function payFromTwoPhones(turn, first) {
   await confirmTogether(turn, rivals);
 }
 
+async function confirmAfterLostReply(turn, shown) {
+  const faults = await turn.processor.getFaults();
+  await turn.processor.setFaults({ calls: 'lostReply' });
+  await confirmTogether(turn, [shown]).finally(() => turn.processor.setFaults(faults));
+  await confirmTogether(turn, [shown]);
+}
+
 function confirmOldPreview(turn) {
   const shown = turn.book.unconfirmed.pop() ?? [...turn.book.confirmed.values()].at(-1);
   return shown ? confirmTogether(turn, [shown]) : false;
 }
 
 export default {
-  pay: { weight: 140, canCrash: true, run: previewed((turn, shown) => confirmTogether(turn, [shown])) },
+  pay: { weight: 110, canCrash: true, run: previewed((turn, shown) => confirmTogether(turn, [shown])) },
   'confirm three times at once': {
     weight: 40,
     canCrash: true,
     run: previewed((turn, shown) => confirmTogether(turn, [shown, shown, shown])),
   },
   'pay from two phones at once': { weight: 40, canCrash: true, run: previewed(payFromTwoPhones) },
+  'lose the reply and confirm again': { weight: 40, canCrash: true, run: previewed(confirmAfterLostReply) },
   'preview and walk away': { weight: 20, run: previewed(({ book }, shown) => book.unconfirmed.push(shown)) },
   'confirm an old preview': { weight: 8, canCrash: true, run: confirmOldPreview },
   'ask for an outcome': {

@@ -5,11 +5,11 @@ import { refreshMethods, removeMethod, setDefaultMethod } from '../../stores/pay
 import { enabledAutopaysOf } from '../../stores/payments/sources';
 import { useAnswer } from '../useAnswer';
 import { useToday } from '../useClock';
+import { useOnline } from '../useOnline';
 import { useRecords } from '../useRecords';
 import { useProfile, useUid } from '../useSession';
 import { useTask } from '../useTask';
 import { useVerifyMethod } from './useMethods';
-import { useReachable } from './useReachable';
 
 const VERIFY = { value: 'verify', label: 'Verify this account', icon: 'shield-checkmark-outline' };
 const PREFER = { value: 'prefer', label: 'Make it my default', icon: 'star-outline' };
@@ -22,7 +22,7 @@ export function useMethodMenu() {
   const { data: autopays } = useRecords(enabledAutopaysOf(useUid()));
   const [verify] = useVerifyMethod();
   // Whatever this mends reaches the list through its listener.
-  useAnswer(useReachable() ? refreshMethods : null);
+  useAnswer(useOnline() ? refreshMethods : null);
 
   const paysAutopay = ({ id }) => Boolean(autopays?.some(({ methodId }) => methodId === id));
 

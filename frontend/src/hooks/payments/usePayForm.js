@@ -10,11 +10,9 @@ import { useAmountEntry } from './useAmountEntry';
 import { useAttempt } from './useAttempt';
 import { useAddMethod } from './useMethods';
 import { usePreview } from './usePreview';
-import { useReachable } from './useReachable';
 
 export function usePayForm({ lease: liveLease, methods, invoiceId }) {
   const online = useOnline();
-  const reachable = useReachable();
   const today = useToday(liveLease.timeZone);
   const attempt = useAttempt(liveLease.id);
   const [confirmedLease, setConfirmedLease] = useState(null);
@@ -53,7 +51,7 @@ export function usePayForm({ lease: liveLease, methods, invoiceId }) {
     invoiceId,
     amountCents: amount.cents,
     methodId: method?.id ?? null,
-    enabled: (reachable || sending) && !amount.isTyping && !isUnresolved,
+    enabled: (online || sending) && !amount.isTyping && !isUnresolved,
   });
 
   return {

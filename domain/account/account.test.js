@@ -24,12 +24,22 @@ test('a tenant waits for their own payments, and a landlord for everyone’s', (
     { payerId: 'maya', amountCents: 50000 },
     { payerId: 'noor', amountCents: 70000 },
   ];
-  const leases = [{ landlordId: 'rosa', status: 'active', inFlight, payableCents: 30000, creditCents: 0 }];
+  const leases = [
+    {
+      landlordId: 'rosa',
+      tenantIds: ['maya'],
+      status: 'active',
+      inFlight,
+      payableCents: 30000,
+      creditCents: 0,
+    },
+  ];
 
   expect(looseEnds('maya', leases)).toMatchObject({
     liveLeaseCount: 0,
     inFlightCents: 50000,
     owedCents: 30000,
   });
+  expect(looseEnds('noor', leases), 'a removed tenant').toMatchObject({ inFlightCents: 70000, owedCents: 0 });
   expect(looseEnds('rosa', leases)).toMatchObject({ liveLeaseCount: 1, inFlightCents: 120000, owedCents: 0 });
 });

@@ -1,9 +1,9 @@
 import { sumOf } from '../money/arithmetic.js';
 
-/** What deleting an account would leave open, from all the leases that its user is a member of. */
+/** What deleting an account would leave open, from all the leases that its user has been a member of. */
 export function looseEnds(uid, leases) {
   const owned = leases.filter((lease) => lease.landlordId === uid);
-  const rented = leases.filter((lease) => lease.landlordId !== uid);
+  const rented = leases.filter((lease) => lease.tenantIds.includes(uid));
   const inFlight = leases.flatMap((lease) =>
     lease.inFlight.filter(({ payerId }) => [payerId, lease.landlordId].includes(uid)),
   );

@@ -12,14 +12,31 @@ export const runsOn = (day, autopay, today) => ({
   skippedPeriod: autopay?.skippedPeriod ?? null,
 });
 
+export const isInForce = (autopay, { methodId, day, shareCents }) =>
+  Boolean(autopay?.enabled) &&
+  autopay.methodId === methodId &&
+  autopay.day === day &&
+  (autopay.shareCents ?? null) === shareCents;
+
 /** What autopay would charge with `method` on `day`. A new choice is a new agreement, at the present fees. */
-export function quoteAutopay({ lease, autopay, method, day, feeSchedule, today }) {
-  const inForce = Boolean(autopay?.enabled) && autopay.day === day && autopay.methodId === method?.id;
+export function quoteAutopay({
+  lease,
+  autopay,
+  tenantId,
+  method,
+  day,
+  shareCents = null,
+  feeSchedule,
+  today,
+}) {
+  const inForce = isInForce(autopay, { methodId: method?.id, day, shareCents });
   const schedules = inForce ? [autopay.authorization.feeSchedule, feeSchedule] : [feeSchedule];
   const priced = (charge) => (method ? withFee(charge, method.kind, schedules) : charge);
 
-  const charges = nextCharges(lease, runsOn(day, autopay, today), today).map(priced);
-  const rent = { amountCents: rentOn(lease, laterOf(charges[0]?.dueDate ?? today, today)) };
+  const runs = { ...runsOn(day, autopay, today), tenantId, shareCents };
+  const charges = nextCharges(lease, runs, today).map(priced);
+  const rentCents = rentOn(lease, laterOf(charges[0]?.dueDate ?? today, today));
+  const rent = { amountCents: Math.min(rentCents, shareCents ?? rentCents) };
   const monthly = priced(rent);
   const feeBy = (kind) => withFee(rent, kind, [feeSchedule]).feeCents;
 
@@ -32,6 +49,6 @@ export function quoteAutopay({ lease, autopay, method, day, feeSchedule, today }
       const { id, label, dueDate } = invoice;
       return { id, label, dueDate, amountCents: uncoveredCents(invoice) };
     }),
-    wording: method ? authorizationWording({ lease, method, day, feeSchedule, monthly }) : null,
+    wording: method ? authorizationWording({ lease, method, day, shareCents, feeSchedule, monthly }) : null,
   };
 }

@@ -5,12 +5,23 @@ import { formatMoney } from '../money/format.js';
 import { counted, ordinalDay, placeOf } from '../words.js';
 import { autopayPeriod, CATCH_UP_DAYS, paysOnTime } from './days.js';
 
+const WHOLE_RENT = {
+  amount: `what is still open on one month’s rent, with any rent under ${formatMoney(LIMITS.minCents)} left from before`,
+  onRentChange: 'autopay follows it',
+};
+
+const shareTerms = (shareCents) => ({
+  amount: `my share of one month’s rent, ${formatMoney(shareCents)}, less what I have already paid toward that rent and never more than is still open`,
+  onRentChange: 'my share stays the same. Autopay does not pay the rest of the rent, which is still owed',
+});
+
 /** What a tenant agrees to, in paragraphs. It is stored as it read on the day. */
-export function authorizationWording({ lease, method, day, feeSchedule, monthly }) {
+export function authorizationWording({ lease, method, day, shareCents, feeSchedule, monthly }) {
+  const terms = shareCents ? shareTerms(shareCents) : WHOLE_RENT;
   return [
     `I allow Doorsill to charge ${method.label} on the ${ordinalDay(day)} of each month, to pay rent for ${placeOf(lease)} to ${lease.names[lease.landlordId]}.`,
-    `Each charge is what is still open on one month’s rent, with any rent under ${formatMoney(LIMITS.minCents)} left from before, plus a processing fee of ${describeRate(feeSchedule[method.kind])}. On rent of ${formatMoney(monthly.amountCents)} the fee is ${formatMoney(monthly.feeCents)} and the total is ${formatMoney(monthly.totalCents)}.`,
-    'If the rent changes, I am told first and autopay follows it. If the fee changes, I pay the lower of the two.',
+    `Each charge is ${terms.amount}, plus a processing fee of ${describeRate(feeSchedule[method.kind])}. On rent of ${formatMoney(monthly.amountCents)} the fee is ${formatMoney(monthly.feeCents)} and the total is ${formatMoney(monthly.totalCents)}.`,
+    `If the rent changes, I am told first and ${terms.onRentChange}. If the fee changes, I pay the lower of the two.`,
     `Autopay tries each month’s rent once, on its day or, if Doorsill is unavailable, within ${CATCH_UP_DAYS} days. If a charge fails, I am told and I pay that rent myself.`,
     'This covers the rent due up to the end of my lease. I can skip a charge or turn autopay off in the app at any time before the charge is made.',
   ].join('\n\n');

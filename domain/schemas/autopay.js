@@ -1,10 +1,12 @@
 import { z } from 'zod/v3';
+import { chargeAmount } from './amounts.js';
 import { dayOfMonth, newRecordId, recordId } from './fields.js';
 
-/** Without a day, autopay takes the due day. Without a method, a quote has no fees on its charges. */
+/** By default autopay takes the whole rent on the due day. Without a method, a quote has no fees on its charges. */
 export const autopayChoice = z.object({
   methodId: recordId.nullable().default(null),
   day: dayOfMonth.nullable().default(null),
+  shareCents: chargeAmount.nullable().default(null),
 });
 
 export const autopayInput = z.object({ leaseId: recordId });

@@ -17,3 +17,7 @@ export const inviteCodeInput = z.object({ code: inviteCode });
 export const resendInviteInput = z.object({ id: newRecordId, replacesId: recordId, contact });
 
 export const revokeInviteInput = z.object({ inviteId: recordId });
+
+export const addInviteInput = z.object({ id: newRecordId, leaseId: recordId, contact });
+
+export const removeTenantInput = z.object({ leaseId: recordId, tenantId: recordId });

@@ -1,11 +1,17 @@
 import { z } from 'zod/v3';
 import { LIMITS } from '../limits.js';
 import { maxPaymentCents } from '../payments/amounts.js';
+import { askForFullPayment, leastAllowedCents } from '../payments/rule.js';
 import { amountBetween } from './amounts.js';
-import { newRecordId, recordId } from './fields.js';
+import { newRecordId, optionalText, recordId } from './fields.js';
 
 /** What may be paid on this lease today. */
-export const paymentAmount = (lease, today) => amountBetween(LIMITS.minCents, maxPaymentCents(lease, today));
+export function paymentAmount(lease, today) {
+  const leastCents = leastAllowedCents(lease, today);
+  return amountBetween(LIMITS.minCents, maxPaymentCents(lease, today)).pipe(
+    z.number().min(leastCents, askForFullPayment(leastCents)),
+  );
+}
 
 export const previewInput = z.object({
   leaseId: recordId,
@@ -17,6 +23,13 @@ export const previewInput = z.object({
 export const confirmInput = z.object({ previewId: newRecordId });
 
 export const paymentInput = z.object({ paymentId: recordId });
+
+export const paymentRuleInput = z
+  .object({ leaseId: recordId, mode: z.enum(['any', 'full_only', 'paused']), reason: optionalText(200) })
+  .refine(({ mode, reason }) => mode === 'any' || reason !== '', {
+    path: ['reason'],
+    message: 'Tell your tenant why, and what to do.',
+  });
 
 export const methodInput = z.object({ methodId: recordId });
 

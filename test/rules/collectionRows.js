@@ -58,7 +58,7 @@ export const COLLECTIONS = {
 
   invoices: readByMembers(),
   ledger: readByMembers(),
-  payments: readBy('tenant', 'tenantId'),
+  payments: [readBy('tenant', 'tenantId'), readBy('removedTenant', 'tenantId')],
   paymentMethods: readBy('tenant', 'userId'),
   autopays: readBy('tenant', 'tenantId'),
 

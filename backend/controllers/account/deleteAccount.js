@@ -2,13 +2,13 @@ import { looseEnds } from '@doorsill/domain/account/closing.js';
 import { Refusal } from '@doorsill/domain/refusal.js';
 import { counted } from '@doorsill/domain/words.js';
 import { closeAccount } from '../../services/account/closeAccount.js';
-import { leasesOfMember } from '../../services/account/memberships.js';
+import { leasesEverJoined } from '../../services/account/memberships.js';
 import { atomically } from '../../services/atomic.js';
 import { queryRecords } from '../../services/records.js';
 import { shardOf } from '../../services/sweep.js';
 
 export const reviewDeletion = async (context) =>
-  looseEnds(context.uid, await queryRecords(leasesOfMember(context, context.uid)));
+  looseEnds(context.uid, await queryRecords(leasesEverJoined(context, context.uid)));
 
 /** Deletes at once where it can. Otherwise the sweep does, when the money in flight has landed. */
 export async function deleteAccount(context) {

@@ -36,6 +36,11 @@ async function attempt(work, context, { autopay, lease, charge, today }) {
 async function takeTurn(work, context, { leaseId, tenantId }) {
   const [autopay, stored] = await work.getAll([autopayPath(leaseId, tenantId), `leases/${leaseId}`]);
   if (!hasCome(autopay?.nextRunAt, context)) return null;
+  // It was turned on in the very moment of the removal.
+  if (!stored.tenantIds.includes(tenantId)) {
+    switchOff(work, context, { autopay, lease: stored, reason: 'tenant_removed' });
+    return null;
+  }
 
   const today = dateAt(context.now, stored.timeZone);
   const { nextRunAt: thisMorning } = nextRunOn(today, stored);
@@ -46,7 +51,7 @@ async function takeTurn(work, context, { leaseId, tenantId }) {
 
   // The sweep has normally issued the invoice already, but a month must not be lost if that step failed.
   const lease = issueDueRent(work, context, stored);
-  const { charge, missed, nextRunDate } = dueRuns(lease, autopay, today);
+  const { charge, missed, blocked, nextRunDate } = dueRuns(lease, autopay, today);
   const { payment = null, reason } = charge
     ? await attempt(work, context, { autopay, lease, charge, today })
     : {};
@@ -55,6 +60,8 @@ async function takeTurn(work, context, { leaseId, tenantId }) {
   changeAutopay(work, context, autopay, after);
 
   for (const facts of missed) tellPayer(work, context, { autopay, lease, kind: 'autopayMissed', facts });
+  for (const facts of blocked)
+    tellPayer(work, context, { autopay, lease, kind: 'autopayBlocked', facts: { ...facts, lease } });
   if (reason) switchOff(work, context, { autopay, lease, reason, unpaid: charge.label });
   else if (!runsUntil(lease, today) && nextCharges(lease, { ...autopay, ...after }, today).length === 0)
     switchOff(work, context, { autopay, lease, reason: 'lease_ended' });

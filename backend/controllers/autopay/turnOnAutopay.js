@@ -19,10 +19,11 @@ function checkOffer({ quote, method, today }, { uid, digest }) {
     throw new Refusal('terms_changed', 'The amounts or dates just changed. Check them, then try again.');
 }
 
-function authorize(work, context, { lease, autopay, method, day, feeSchedule, today, quote }, documentId) {
+function authorize(work, context, offer, documentId) {
+  const { lease, autopay, method, day, shareCents, feeSchedule, today, quote } = offer;
   const { uid, now } = context;
   const agreed = { wording: quote.wording, agreedAt: now, feeSchedule };
-  const choice = { day, methodKind: method.kind, methodLabel: method.label };
+  const choice = { day, shareCents, methodKind: method.kind, methodLabel: method.label };
   const runs = runsOn(day, autopay, today);
   const fields = {
     ...choice,
@@ -50,7 +51,7 @@ function authorize(work, context, { lease, autopay, method, day, feeSchedule, to
   tellPayer(work, context, { autopay: fields, lease, kind: 'autopayOn' });
 }
 
-/** Turns autopay on, or changes its method or day. */
+/** Turns autopay on, or changes its method, day or share. */
 export async function turnOnAutopay(context, { authorizationId, digest, ...choice }) {
   const { uid } = context;
   const documentId = `authorization_${uid}_${authorizationId}`;

@@ -1,6 +1,6 @@
-import { Refusal } from '@doorsill/domain/refusal.js';
 import { atomically } from '../../services/atomic.js';
 import {
+  checkJoinable,
   inviteOfLandlord,
   leaseOfUnansweredInvite,
   markRevoked,
@@ -14,7 +14,7 @@ export async function resendInvite(context, { id, replacesId, contact }) {
     if (sent) return inviteOfLandlord(sent, context.uid);
 
     const lease = await leaseOfUnansweredInvite(work, context, invite);
-    if (lease.status === 'ended') throw new Refusal('ended', 'This lease has ended, so nobody can join it.');
+    checkJoinable(lease);
     markRevoked(work, lease, invite, id);
     await issueInvite(work, context, lease, { id, contact });
   });

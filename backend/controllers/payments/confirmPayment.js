@@ -3,6 +3,7 @@ import { dateAt } from '@doorsill/domain/calendar/format.js';
 import { feeCents as feeFor } from '@doorsill/domain/money/fees.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { canTakePayment, maxPaymentCents } from '@doorsill/domain/payments/amounts.js';
+import { checkPaymentRule } from '@doorsill/domain/payments/rule.js';
 import { PREVIEW_LIFE } from '@doorsill/domain/payments/status.js';
 import { Refusal } from '@doorsill/domain/refusal.js';
 import { atomically } from '../../services/atomic.js';
@@ -37,6 +38,7 @@ async function payPreview(work, context, preview) {
     payoutAccountPath(preview.landlordId),
   ]);
   const today = dateAt(now, leaseOfTenant(lease, uid).timeZone);
+  checkPaymentRule(lease, preview, today);
   usableMethod(method, uid, today);
   requirePayouts(payoutAccount);
 

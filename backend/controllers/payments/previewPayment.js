@@ -1,5 +1,6 @@
 import { dateAt } from '@doorsill/domain/calendar/format.js';
 import { canTakePayment } from '@doorsill/domain/payments/amounts.js';
+import { checkPaymentRule } from '@doorsill/domain/payments/rule.js';
 import { invalidField, Refusal } from '@doorsill/domain/refusal.js';
 import { paymentAmount } from '@doorsill/domain/schemas/payments.js';
 import { atomically } from '../../services/atomic.js';
@@ -27,6 +28,7 @@ export const previewPayment = (context, { leaseId, invoiceId, methodId, amountCe
     const [lease, fees, method] = await work.getAll(paths);
     const today = dateAt(context.now, leaseOfTenant(lease, context.uid).timeZone);
 
+    checkPaymentRule(lease, { amountCents, invoiceId }, today);
     requirePayouts(await payoutAccountOf(context, lease.landlordId));
     checkAmount(lease, amountCents, today);
     if (methodId) usableMethod(method, context.uid, today);

@@ -1,10 +1,16 @@
-import { confirmInput, paymentInput, previewInput } from '@doorsill/domain/schemas/payments.js';
+import {
+  confirmInput,
+  paymentInput,
+  paymentRuleInput,
+  previewInput,
+} from '@doorsill/domain/schemas/payments.js';
 import { cancelPayment } from '../../controllers/payments/cancelPayment.js';
 import { confirmPayment } from '../../controllers/payments/confirmPayment.js';
 import { findOutcome } from '../../controllers/payments/findOutcome.js';
 import { followUpPayment } from '../../controllers/payments/followUpPayment.js';
 import { previewPayment } from '../../controllers/payments/previewPayment.js';
 import { receiveProcessorEvent } from '../../controllers/payments/receiveProcessorEvent.js';
+import { setPaymentRule } from '../../controllers/payments/setPaymentRule.js';
 
 export default {
   actions: {
@@ -12,6 +18,7 @@ export default {
     confirm: { input: confirmInput, run: confirmPayment },
     outcome: { input: paymentInput, run: findOutcome },
     cancel: { input: paymentInput, run: cancelPayment },
+    setRule: { access: 'landlord', input: paymentRuleInput, run: setPaymentRule },
   },
   webhooks: { processorWebhook: receiveProcessorEvent },
   sweep: { payments: { collection: 'payments', dueField: 'checkAt', run: followUpPayment } },

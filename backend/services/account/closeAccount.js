@@ -6,7 +6,7 @@ import { stopAutopay } from '../autopay/stopAutopay.js';
 import { recordNotice } from '../notices/recordNotice.js';
 import { methodsOf } from '../payments/methods.js';
 import { payoutAccountPath } from '../payments/payoutAccounts.js';
-import { leasesOfMember } from './memberships.js';
+import { leasesEverJoined } from './memberships.js';
 import { announceChange } from './messages.js';
 import { removeRemains } from './removeRemains.js';
 
@@ -15,7 +15,7 @@ const CHECK_AGAIN_AFTER = 30 * MINUTE;
 /** A lease is the gate for its money, so this write also turns back a payment that is starting right now. */
 function leaveLease(work, context, user, lease) {
   work.update(`leases/${lease.id}`, { departedIds: FieldValue.arrayUnion(user.id) });
-  if (lease.status !== 'active') return;
+  if (lease.status !== 'active' || !lease.memberIds.includes(user.id)) return;
   recordNotice(work, context, {
     userIds: [lease.landlordId],
     kind: 'tenant_left',
@@ -49,7 +49,7 @@ export const closeAccount = (context, { id: uid }) =>
 
     if (user) {
       await stopAutopay(work, context, { tenantId: uid }, 'account_deleted');
-      const leases = await work.query(leasesOfMember(context, uid));
+      const leases = await work.query(leasesEverJoined(context, uid));
       const { inFlightCents, liveLeaseCount } = looseEnds(uid, leases);
       if (inFlightCents > 0 || liveLeaseCount > 0) return false;
       await retire(work, context, user, leases);

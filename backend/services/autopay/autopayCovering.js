@@ -8,8 +8,8 @@ import { readRecord, readRecords } from '../records.js';
 import { autopayPath } from './autopays.js';
 
 /**
- * The charge by which a tenant's autopay is going to pay an invoice, or null where they must pay it themselves:
- * `{ runDate, daysLate, amountCents, feeCents, totalCents, methodLabel }`.
+ * The charge by which a tenant's autopay is going to pay toward an invoice, or null where they must pay it themselves:
+ * `{ runDate, daysLate, amountCents, restCents, feeCents, totalCents, methodLabel }`.
  */
 export async function autopayCovering(context, { lease, invoiceId, tenantId }) {
   const autopay = await readRecord(context, autopayPath(lease.id, tenantId));

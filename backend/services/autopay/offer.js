@@ -6,10 +6,10 @@ import { methodOfUser } from '../payments/methods.js';
 import { readOwnAutopay } from './autopays.js';
 
 /**
- * The `quote` for the caller's choice of method and day, with the records that it was made from.
+ * The `quote` for the caller's choice of method, day and share, with the records that it was made from.
  * Its `digest` stands for all that the tenant is shown, so that they can only agree to what they saw.
  */
-export async function offerAutopay(work, context, { leaseId, methodId, day }) {
+export async function offerAutopay(work, context, { leaseId, methodId, day, shareCents }) {
   const [{ lease, autopay }, [fees, method]] = await Promise.all([
     readOwnAutopay(work, context, leaseId),
     work.getAll([FEE_SCHEDULE_PATH, ...(methodId ? [`paymentMethods/${methodId}`] : [])]),
@@ -17,6 +17,8 @@ export async function offerAutopay(work, context, { leaseId, methodId, day }) {
   const terms = {
     lease,
     autopay,
+    tenantId: context.uid,
+    shareCents,
     method: methodId && methodOfUser(method, context.uid),
     day: day ?? lease.dueDay,
     feeSchedule: feeScheduleFrom(fees),

@@ -11,9 +11,15 @@ export function markRevoked(work, lease, invite, replacedBy = null) {
   showInviteOnLease(work, lease, { status: 'revoked' });
 }
 
-export async function revokePendingInvites(work, { db }, lease) {
-  const pending = db.collection('invites').where('leaseId', '==', lease.id).where('status', '==', 'pending');
-  for (const invite of await work.query(pending)) markRevoked(work, lease, invite);
+export const pendingInvitesOf = (work, { db }, lease) =>
+  work.query(db.collection('invites').where('leaseId', '==', lease.id).where('status', '==', 'pending'));
+
+export async function revokePendingInvites(work, context, lease) {
+  for (const invite of await pendingInvitesOf(work, context, lease)) markRevoked(work, lease, invite);
+}
+
+export function checkJoinable(lease) {
+  if (lease.status === 'ended') throw new Refusal('ended', 'This lease has ended, so nobody can join it.');
 }
 
 export function inviteOfLandlord(invite, uid) {

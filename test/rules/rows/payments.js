@@ -31,6 +31,10 @@ export default {
   'payments.cancel': forItsOwner(async (scene, caller) => ({
     paymentId: await pay(scene.world, caller, await terms(scene, caller)),
   })),
+  'payments.setRule': {
+    allow: ['landlord'],
+    input: ({ leaseId }) => ({ leaseId, mode: 'paused', reason: 'A notice has been served.' }),
+  },
 
   'methods.startSetup': { allow: SIGNED_IN },
   'methods.list': { allow: SIGNED_IN },

@@ -1,8 +1,9 @@
-/** The people of the access table. The tenant and the roommate share a lease from the landlord. */
+/** The people of the access table. The tenant and the roommate share a lease, which the removed tenant was on. */
 export const PEOPLE = {
   tenant: { role: 'tenant', displayName: 'Maya Okafor', twoFactorKey: 'key-of-the-tenant' },
   landlord: { role: 'landlord', displayName: 'Rosa Alvarez', twoFactorKey: 'key-of-the-landlord' },
   roommate: { role: 'tenant', displayName: 'Noor Haddad', twoFactorKey: null },
+  removedTenant: { role: 'tenant', displayName: 'Iris Novak', twoFactorKey: null },
   formerTenant: { role: 'tenant', displayName: 'Felix Brandt', twoFactorKey: null },
   otherLandlord: { role: 'landlord', displayName: 'Owen Pryce', twoFactorKey: null },
 };

@@ -25,7 +25,7 @@ export const leaseRecord = (...tenantIds) => ({
 
 const STANDING_RECORDS = {
   ...Object.fromEntries(Object.keys(PEOPLE).map((name) => [`users/${name}`, userRecord(name)])),
-  'leases/lease': leaseRecord('tenant', 'roommate'),
+  'leases/lease': { ...leaseRecord('tenant', 'roommate'), removedIds: ['removedTenant'] },
   'leases/formerLease': leaseRecord('formerTenant'),
 };
 

@@ -1,6 +1,6 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { givenLease } from '../../../dev/scenarios/leases.js';
 import { givenProperty } from '../../../dev/scenarios/properties.js';
+import { givenRoommate, removeTenant } from '../../../dev/scenarios/roommates.js';
 import { ACTORS, PEOPLE } from './actors.js';
 
 async function signUpEveryone(world) {
@@ -16,13 +16,6 @@ async function signUpEveryone(world) {
   return Object.fromEntries(await Promise.all(Object.entries(PEOPLE).map(signUp)));
 }
 
-const addRoommate = (world, leaseId, { uid, displayName }) =>
-  world.db.doc(`leases/${leaseId}`).update({
-    tenantIds: FieldValue.arrayUnion(uid),
-    memberIds: FieldValue.arrayUnion(uid),
-    [`names.${uid}`]: displayName,
-  });
-
 /** It is January 15, 2027. Unit 2B was let until December 31, and is now let at $1,500 due on the 1st. */
 export async function setScene(world) {
   await world.services.clock.stopAt('2026-12-30T15:00:00Z');
@@ -33,7 +26,10 @@ export async function setScene(world) {
   await world.services.clock.stopAt('2027-01-15T15:00:00Z');
   await world.backend.sweep();
   const { leaseId, propertyId, unitId } = await givenLease(world, { property, tenant: people.tenant });
-  await addRoommate(world, leaseId, people.roommate);
+  const { landlord, removedTenant } = people;
+  for (const roommate of [people.roommate, removedTenant])
+    await givenRoommate(world, { landlord, leaseId, roommate });
+  await removeTenant(landlord, leaseId, removedTenant);
 
   const ids = {
     leaseId,

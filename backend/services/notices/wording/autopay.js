@@ -1,6 +1,7 @@
 import { STOP_REASONS } from '@doorsill/domain/autopay/stopReasons.js';
 import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
+import { isPaused, ruleReason } from '@doorsill/domain/payments/rule.js';
 import { ordinalDay } from '@doorsill/domain/words.js';
 
 const opening = (screen, leaseId) => ({
@@ -15,12 +16,18 @@ function nextStep({ reason, unpaid }) {
   return 'Pay rent yourself until you turn it on again.';
 }
 
+const BLOCKS = {
+  paused: 'Online payments are paused, so ask your landlord how to pay.',
+  full_only:
+    'Your landlord takes only full payments, and more is due than autopay may take. Please pay it yourself.',
+};
+
 export default {
-  autopayOn: ({ leaseId, place, methodLabel, day }) => ({
+  autopayOn: ({ leaseId, place, methodLabel, day, shareCents }) => ({
     ...opening('Autopay', leaseId),
     tone: 'good',
     title: 'Autopay is on',
-    body: `Rent for ${place} will be paid from ${methodLabel} on the ${ordinalDay(day)} of each month. A copy of what you agreed to is in Documents.`,
+    body: `${shareCents ? `Your ${formatMoney(shareCents)} share of the rent` : 'Rent'} for ${place} will be paid from ${methodLabel} on the ${ordinalDay(day)} of each month. A copy of what you agreed to is in Documents.`,
   }),
 
   autopayOff: ({ leaseId, place, methodLabel, reason, unpaid }) => ({
@@ -29,6 +36,14 @@ export default {
     title: 'Autopay is off',
     body: `${place}: ${STOP_REASONS[reason](methodLabel)} ${nextStep({ reason, unpaid })}`,
     urgent: Boolean(unpaid) || reason === 'mandate_revoked',
+  }),
+
+  autopayBlocked: ({ lease, place, label, blockedBy }) => ({
+    ...opening('Pay', lease.id),
+    title: `Autopay didn’t pay ${label}`,
+    body: `You weren’t charged for ${place}. ${BLOCKS[blockedBy]} ${ruleReason(lease)}`,
+    actionLabel: isPaused(lease) ? 'See why' : 'Pay now',
+    urgent: true,
   }),
 
   autopayMissed: ({ leaseId, place, label, runDate, amountCents }) => ({

@@ -4,9 +4,11 @@ import documents from './documents.js';
 import leases from './leases.js';
 import ledger from './ledger.js';
 import messages from './messages.js';
+import paymentRules from './paymentRules.js';
 import payments from './payments.js';
 import reminders from './reminders.js';
 import repairs from './repairs.js';
+import roommates from './roommates.js';
 
 /**
  * Every kind of notice, as `facts => { topic, role, title, body, link: { screen, params }, urgent }`.
@@ -20,7 +22,9 @@ export const WORDING = {
   ...leases,
   ...ledger,
   ...messages,
+  ...paymentRules,
   ...payments,
   ...reminders,
   ...repairs,
+  ...roommates,
 };

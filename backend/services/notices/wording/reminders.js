@@ -3,6 +3,7 @@ import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { sumOf } from '@doorsill/domain/money/arithmetic.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { counted, placeOf } from '@doorsill/domain/words.js';
+import { nextStep } from './reminderAdvice.js';
 
 const NAMED_IN_BODY = 3;
 const NAMED_IN_EMAIL = 50;
@@ -16,24 +17,13 @@ const firstOf = (lines, count) =>
 
 const tenantsOf = ({ tenantIds, names }) => list.format(tenantIds.map((id) => names[id]));
 
-function autopaySentence({ runDate, daysLate, feeCents, totalCents, methodLabel }, today) {
-  const charge = `${formatMoney(totalCents)}, including a ${formatMoney(feeCents)} fee, to ${methodLabel}`;
-  const lateness = daysLate > 0 ? `, which is ${counted(daysLate, 'day')} late` : '';
-  return `Autopay will charge ${charge} ${runDate === today ? 'today' : `on ${day(runDate)}`}${lateness}.`;
-}
-
-/** A tenant's reminder leads to Pay, unless autopay is going to pay on time. */
-function toTenant({ lease, debt: { invoiceId }, autopay, today }, sentence) {
-  const isInHand = Boolean(autopay) && autopay.daysLate <= 0;
+function toTenant(facts, sentence) {
+  const { advice, ...step } = nextStep(facts);
   return {
     topic: 'reminders',
     role: 'tenant',
-    tone: isInHand ? 'brand' : 'waiting',
-    body: autopay ? `${sentence} ${autopaySentence(autopay, today)}` : sentence,
-    actionLabel: isInHand ? 'See autopay' : 'See the fee and pay',
-    link: isInHand
-      ? { screen: 'Autopay', params: { leaseId: lease.id } }
-      : { screen: 'Pay', params: { leaseId: lease.id, ...(invoiceId && { invoiceId }) } },
+    ...step,
+    body: [sentence, ...advice].filter(Boolean).join(' '),
   };
 }
 

@@ -1,0 +1,39 @@
+import { sentByCents } from '@doorsill/domain/ledger/contributions.js';
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { placeOf } from '@doorsill/domain/words.js';
+
+const about = (lease) => ({
+  topic: 'lease',
+  role: 'tenant',
+  link: { screen: 'Lease', params: { leaseId: lease.id } },
+});
+
+export default {
+  roommateJoined: ({ lease, tenantName }) => ({
+    ...about(lease),
+    title: `${tenantName} joined your lease`,
+    body: `You share one balance for ${placeOf(lease)}, with its documents, repairs and messages. Your payment methods and contact details stay private.`,
+  }),
+
+  roommateRemoved: ({ lease, tenantId }) => ({
+    ...about(lease),
+    tone: 'waiting',
+    title: `${lease.names[tenantId]} is no longer on your lease`,
+    body: `They can no longer pay for ${placeOf(lease)} in Doorsill, and the rent is unchanged. If your autopay takes a share, check its amount.`,
+    urgent: true,
+  }),
+
+  removedFromLease({ lease, tenantId }) {
+    const sentCents = sentByCents(lease, tenantId);
+    const inFlight =
+      sentCents > 0 ? ` The ${formatMoney(sentCents)} already on its way won’t be stopped.` : '';
+    return {
+      ...about(lease),
+      link: { screen: 'Payments', params: {} },
+      tone: 'waiting',
+      title: 'You were removed from a lease',
+      body: `${lease.names[lease.landlordId]} removed you from ${placeOf(lease)}. Autopay will charge nothing more for it.${inFlight} Your receipts stay in Payments.`,
+      urgent: true,
+    };
+  },
+};

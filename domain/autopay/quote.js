@@ -12,6 +12,9 @@ export const runsOn = (day, autopay, today) => ({
   skippedPeriod: autopay?.skippedPeriod ?? null,
 });
 
+/** Rounded up, so that equal shares leave no cent open. */
+export const evenShareCents = (lease, today) => Math.ceil(rentOn(lease, today) / lease.tenantIds.length);
+
 export const isInForce = (autopay, { methodId, day, shareCents }) =>
   Boolean(autopay?.enabled) &&
   autopay.methodId === methodId &&

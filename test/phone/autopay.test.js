@@ -72,7 +72,16 @@ test('a tenant chooses a day, reads the terms, turns autopay on and skips a mont
   await press('button', 'Close');
   await press('button', 'Turn on autopay');
   expect(actions['autopay.turnOn'].mock.calls).toEqual([
-    [{ leaseId: lease.id, methodId: 'bank', day: 28, digest: 'day 28', authorizationId: expect.any(String) }],
+    [
+      {
+        leaseId: lease.id,
+        methodId: 'bank',
+        day: 28,
+        shareCents: null,
+        digest: 'day 28',
+        authorizationId: expect.any(String),
+      },
+    ],
   ]);
 
   await act(async () => server.put('autopays/own', ON_THE_28TH));

@@ -36,6 +36,12 @@ export async function removeSavedFile(key) {
   if (file.exists) file.delete();
 }
 
+/** Removes every file whose key begins with `folder/`. */
+export async function removeSavedFolder(folder) {
+  const files = keptFolder().exists ? keptFolder().list() : [];
+  for (const file of files) if (file.name.startsWith(`${folder}_`)) file.delete();
+}
+
 export async function eraseSavedFiles() {
   for (const folder of [keptFolder(), scratchRoot()]) if (folder.exists) folder.delete();
 }

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 import { downloadFailure } from '../utils/fileErrors';
 import { revokeScratchUris } from './scratchUris';
 
@@ -42,6 +42,11 @@ function dropAddress(key) {
 export function removeSavedFile(key) {
   dropAddress(key);
   return del(key, files);
+}
+
+export async function removeSavedFolder(folder) {
+  const inside = (await keys(files)).filter((key) => key.startsWith(`${folder}/`));
+  await Promise.all(inside.map(removeSavedFile));
 }
 
 export function eraseSavedFiles() {

@@ -64,4 +64,10 @@ export function writeMirror(key, { data, hasMore }, isInUse) {
 
 export const dropMirror = (key) => accountShelf.removeItem(PREFIX + key);
 
+/** The keys of the saved copies in whose source or data `id` occurs. */
+export const mirrorKeysWith = (id) =>
+  mirrored()
+    .filter((item) => item.some((text) => text.includes(id)))
+    .map(([name]) => name.slice(PREFIX.length));
+
 export const eraseMirror = () => Promise.all(mirrored().map(([name]) => accountShelf.removeItem(name)));

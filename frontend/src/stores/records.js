@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { openSource } from '../services/sources';
 import { onBackOnline } from './connection';
-import { dropMirror, readMirror, writeMirror } from './mirror';
+import { dropMirror, mirrorKeysWith, readMirror, writeMirror } from './mirror';
 
 /** For each source in use, by its key: `{ data, hasMore, current, error }`. */
 export const recordsStore = create(() => ({}));
@@ -56,6 +56,17 @@ export const loadMore = (key) => readers.get(key)?.source.loadMore();
 
 export function refreshFailed() {
   for (const [key, { error }] of Object.entries(recordsStore.getState())) if (error) refresh(key);
+}
+
+/** Drops every saved copy that mentions `id`, outside `keptCollections`, and reads those in use again. */
+export function forgetMentionsOf(id, keptCollections) {
+  const keys = mirrorKeysWith(id).filter((key) => {
+    const { doc, collection = doc } = JSON.parse(key);
+    return !keptCollections.includes(collection?.split('/')[0]);
+  });
+  const dropping = keys.map(dropMirror);
+  keys.forEach(refresh);
+  return Promise.all(dropping);
 }
 
 export function stopAllRecords() {

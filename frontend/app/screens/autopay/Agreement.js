@@ -1,3 +1,4 @@
+import { willRun } from '@doorsill/domain/autopay/charges.js';
 import { formatMoment } from '@doorsill/domain/calendar/format.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { useNavigation } from '@react-navigation/native';
@@ -7,7 +8,7 @@ import { useMethodPicker } from '../../../src/hooks/autopay/useAutopayControls';
 
 /** On autopay's own day, agreeing is also paying, so the button names the total. */
 function AgreeButton({ form: { quote, isOn, today, canSubmit, busy, submit }, onPress = submit }) {
-  const todays = quote.data?.charges.find(({ runDate, skipped }) => runDate === today && !skipped);
+  const todays = quote.data?.charges.find((charge) => charge.runDate === today && willRun(charge));
   const [verb, object] = isOn ? ['Save', 'changes'] : ['Turn on', 'autopay'];
   const label = `${verb} ${todays ? `and pay ${formatMoney(todays.totalCents)} today` : object}`;
   return <Button label={label} disabled={!canSubmit} busy={busy} onPress={onPress} />;
@@ -31,7 +32,8 @@ export function AgreementFooter({ form, onShowTerms }) {
       <Banner tone="bad" message={form.problem} />
       <Touchable onPress={onShowTerms} style={styles.consent}>
         <Text variant="caption" center>
-          You allow a monthly charge of your open rent plus the fee until you stop it.{' '}
+          You allow a monthly charge of your {form.shareCents ? 'share' : 'open rent'} plus the fee until you
+          stop it.{' '}
           <Text variant="link" tone="brand">
             Read the terms
           </Text>

@@ -7,9 +7,10 @@ import { Row } from '../../../src/components';
 import { useAutopay } from '../../../src/hooks/autopay/useAutopay';
 import { useToday } from '../../../src/hooks/useClock';
 
-function describeNext([next], today) {
+function describeNext(next, today) {
   if (!next) return 'It has no more rent to pay';
   if (next.skipped) return `${next.label} is skipped: pay it yourself`;
+  if (next.blockedBy) return `Your landlord’s rule keeps it from paying ${next.label}`;
   const when = next.runDate === today ? 'today' : `on ${formatDate(next.runDate)}`;
   return `${formatMoney(next.amountCents)} plus the fee ${when}`;
 }
@@ -17,12 +18,12 @@ function describeNext([next], today) {
 function summarise({ data: autopay, error }, lease, today) {
   if (autopay === undefined)
     return { title: 'Autopay', detail: error ? 'We couldn’t check it' : 'Checking…' };
-  if (autopay?.enabled)
-    return {
-      tone: 'good',
-      title: 'Autopay is on',
-      detail: describeNext(nextCharges(lease, autopay, today), today),
-    };
+  if (autopay?.enabled) {
+    const [next] = nextCharges(lease, autopay, today);
+    const detail = describeNext(next, today);
+    if (next?.blockedBy) return { tone: 'waiting', title: 'Autopay is on hold', detail };
+    return { tone: 'good', title: autopay.shareCents ? 'Autopay pays your share' : 'Autopay is on', detail };
+  }
 
   const off = { title: 'Autopay is off', detail: 'Turn it on and rent pays itself' };
   if (lease.status === 'ended') return { ...off, tone: 'soft', detail: STOP_REASONS.lease_ended() };

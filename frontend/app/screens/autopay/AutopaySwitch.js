@@ -1,6 +1,7 @@
 import { Row, RowCard, SwitchRow } from '../../../src/components';
 import { METHOD_KINDS } from '../../../src/config/methodKinds';
 import { describeFee, useMethodPicker, useTurnOff } from '../../../src/hooks/autopay/useAutopayControls';
+import { AutopayAmount } from './AutopayAmount';
 
 const NO_METHOD = { icon: 'add', title: 'Choose how to pay', detail: 'A bank account or a card' };
 
@@ -25,6 +26,9 @@ export function AutopaySwitch({ form, onTurnOn }) {
         onChange={(on) => (on ? turnOn() : turnOff())}
       />
       <Row {...methodRow} disabled={!online || busy} onPress={pickMethod} />
+      {(form.lease.tenantIds.length > 1 || Boolean(form.autopay?.shareCents)) && (
+        <AutopayAmount form={form} />
+      )}
     </RowCard>
   );
 }

@@ -2,10 +2,17 @@ import { STOP_REASONS, stoppedByItself } from '@doorsill/domain/autopay/stopReas
 import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { methodProblem } from '@doorsill/domain/payments/methods.js';
 import { Banner } from '../../../src/components';
+import { PaymentRuleNotice } from '../payments/PaymentRuleNotice';
+
+const RULE_EFFECTS = {
+  paused: 'Autopay won’t run until that ends.',
+  full_only: 'Autopay runs only when it pays all that is due.',
+};
 
 /** What has stopped autopay, or is going to. */
 export function AutopayWarnings({
   form: {
+    lease,
     autopay,
     method,
     quote: { latest },
@@ -15,6 +22,7 @@ export function AutopayWarnings({
     method && latest?.charges.find(({ runDate }) => methodProblem(method, runDate) === 'expired');
   return (
     <>
+      <PaymentRuleNotice lease={lease} effect={RULE_EFFECTS[lease.paymentRule?.mode]} />
       {stoppedByItself(autopay) && (
         <Banner
           tone="waiting"

@@ -1,5 +1,6 @@
-import { skippable } from '@doorsill/domain/autopay/charges.js';
+import { skippable, willRun } from '@doorsill/domain/autopay/charges.js';
 import { formatDate } from '@doorsill/domain/calendar/format.js';
+import { LIMITS } from '@doorsill/domain/limits.js';
 import { sumOf } from '@doorsill/domain/money/arithmetic.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { counted } from '@doorsill/domain/words.js';
@@ -8,13 +9,16 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Chip, Fact, Loaded, Row, RowCard, Section, Text } from '../../../src/components';
 import { useSkip } from '../../../src/hooks/autopay/useAutopayControls';
 
+const SKIPPED = { label: 'Skipped', icon: 'play-skip-forward' };
+const ON_HOLD = { label: 'On hold', icon: 'pause' };
+
 function Charge({ charge, monthly, today }) {
   const { runDate, skipped, amountCents, feeCents, totalCents } = charge;
   const label = `${runDate === today ? 'Today' : formatDate(runDate)} · ${charge.label}`;
-  if (skipped)
+  if (!willRun(charge))
     return (
       <Fact label={label}>
-        <Chip label="Skipped" tone="waiting" icon="play-skip-forward" />
+        <Chip tone="waiting" {...(skipped ? SKIPPED : ON_HOLD)} />
       </Fact>
     );
   if (totalCents === undefined) return <Fact label={label} value={`${formatMoney(amountCents)} + fee`} />;
@@ -43,6 +47,17 @@ function LeftToPay({ invoices: [first, ...others], form: { lease, online } }) {
       title={`Autopay won’t pay ${first.label}${alsoOthers}.`}
       message={`${owed}, due ${others.length > 0 ? 'from ' : ''}${formatDate(first.dueDate)}, is yours to pay.`}
       link={{ label: 'Pay it now', disabled: !online, onPress: () => navigate('Pay', params) }}
+    />
+  );
+}
+
+function LeftByShare({ charge }) {
+  if (!charge || charge.restCents < LIMITS.minCents) return null;
+  return (
+    <Banner
+      icon="people-outline"
+      title={`That leaves ${formatMoney(charge.restCents)} of ${charge.label}.`}
+      message={`You or a roommate must pay it by ${formatDate(charge.dueDate)}.`}
     />
   );
 }
@@ -76,6 +91,7 @@ export function NextPayments({ form }) {
                 />
               )}
             </RowCard>
+            <LeftByShare charge={charges.find(willRun)} />
           </View>
         )}
       </Loaded>

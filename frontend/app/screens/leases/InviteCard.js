@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button, Card, IconButton, Row, Text } from '../../../src/components';
 import { RADIUS } from '../../../src/config/theme';
 import { makeStyles } from '../../../src/context/theme';
-import { useInviteActions } from '../../../src/hooks/leases/useSentInvites';
+import { useDismissal, useInviteActions } from '../../../src/hooks/leases/useSentInvites';
 import { useNow } from '../../../src/hooks/useClock';
 import { useOnline } from '../../../src/hooks/useOnline';
 
@@ -80,11 +80,29 @@ function LiveInvite({ invite, lease, resend }) {
   );
 }
 
+function DeadInvite({ invite, lease, resend }) {
+  const online = useOnline();
+  const [dismiss, dismissing] = useDismissal(invite);
+  const isForRoommate = lease.tenantIds.length > 0;
+  return (
+    <>
+      <Button
+        kind={isForRoommate ? 'outline' : 'action'}
+        label="Send a new invite"
+        disabled={!online}
+        onPress={resend}
+      />
+      {isForRoommate && (
+        <Button kind="plain" label="Dismiss" disabled={!online} busy={dismissing} onPress={dismiss} />
+      )}
+    </>
+  );
+}
+
 export function InviteCard({ invite, lease }) {
   const styles = useStyles();
   const { navigate } = useNavigation();
   const now = useNow();
-  const online = useOnline();
   const { note, ...look } = LOOKS[inviteState(invite, now)](
     formatMoment(invite.expiresAt, 'short', lease.timeZone),
   );
@@ -100,7 +118,7 @@ export function InviteCard({ invite, lease }) {
       {isUsable(invite, now) ? (
         <LiveInvite invite={invite} lease={lease} resend={resend} />
       ) : (
-        <Button label="Send a new invite" disabled={!online} onPress={resend} />
+        <DeadInvite invite={invite} lease={lease} resend={resend} />
       )}
     </Card>
   );

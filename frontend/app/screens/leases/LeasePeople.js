@@ -1,50 +1,104 @@
+import { placesLeft } from '@doorsill/domain/invites/places.js';
 import { standingOf } from '@doorsill/domain/ledger/standing.js';
+import { othersOn } from '@doorsill/domain/messages/people.js';
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, LinkButton, Loaded, Row, RowCard } from '../../../src/components';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton, Loaded, Row, RowCard } from '../../../src/components';
 import { useSentInvites } from '../../../src/hooks/leases/useSentInvites';
 import { useToday } from '../../../src/hooks/useClock';
 import { useUid } from '../../../src/hooks/useSession';
 import { RemindButton } from '../notices/RemindButton';
+import { MemberRow } from '../roommates/MemberRow';
 import { InviteCard } from './InviteCard';
 
+const hasSomeoneToHear = (lease, uid) => othersOn(lease, uid).some((id) => !lease.departedIds?.includes(id));
+
+function LeaseLink({ lease, screen, ...link }) {
+  const { navigate } = useNavigation();
+  return <LinkButton {...link} onPress={() => navigate(screen, { leaseId: lease.id })} />;
+}
+
+const MessageLink = ({ lease }) => (
+  <LeaseLink lease={lease} screen="Thread" label="Message" icon="chatbubble-outline" />
+);
+
+/** Beside tenants there is seldom an invite, so no room is held for one while they load. */
 function Invites({ lease }) {
+  const invites = useSentInvites(lease);
+  const cards = () =>
+    invites.data?.map((invite) => <InviteCard key={invite.id} invite={invite} lease={lease} />);
+  if (lease.tenantIds.length > 0 || !lease.inviteStatus) return cards();
   return (
-    <Loaded from={useSentInvites(lease)} what="the invite" rows={2}>
-      {(invites) => invites.map((invite) => <InviteCard key={invite.id} invite={invite} lease={lease} />)}
+    <Loaded from={invites} what="the invite" rows={2}>
+      {cards}
     </Loaded>
   );
 }
 
-/** The other members of the lease and, for its landlord, whoever has yet to accept. */
-export function LeasePeople({ lease }) {
-  const { navigate } = useNavigation();
-  const uid = useUid();
+function Tenants({ lease }) {
   const today = useToday(lease.timeZone);
-  if (lease.tenantIds.length === 0) return lease.status === 'active' && <Invites lease={lease} />;
+  const canTalk = hasSomeoneToHear(lease, lease.landlordId);
+  const canInvite = lease.status === 'active' && placesLeft(lease) > 0 && lease.inviteStatus !== 'revoked';
+  if (lease.tenantIds.length === 0 && !canInvite) return null;
 
-  const canRemind = uid === lease.landlordId && standingOf(lease, today).state === 'late';
-  const message = (
-    <LinkButton
-      label="Message"
-      icon="chatbubble-outline"
-      onPress={() => navigate('Thread', { leaseId: lease.id })}
-    />
-  );
   return (
     <RowCard>
-      {lease.memberIds
-        .filter((id) => id !== uid)
-        .map((id, index) => (
-          <Row
-            key={id}
-            leading={<Avatar name={lease.names[id]} />}
-            title={lease.names[id]}
-            lines={3}
-            detail={id === lease.landlordId ? 'Landlord' : 'Tenant · invite accepted'}
-            trailing={index === 0 && message}
-          />
-        ))}
-      {canRemind && <RemindButton lease={lease} />}
+      {lease.tenantIds.map((id) => (
+        <MemberRow key={id} lease={lease} memberId={id} />
+      ))}
+      {lease.inviteStatus === null && (
+        <Row
+          icon="person-outline"
+          tone="soft"
+          title="No tenant in the app"
+          detail="Rent is billed as usual. Record payments as they come."
+        />
+      )}
+      {(canTalk || canInvite) && (
+        <View style={styles.links}>
+          {canTalk && <MessageLink lease={lease} />}
+          {canInvite && (
+            <LeaseLink
+              lease={lease}
+              screen="InviteTenant"
+              icon="person-add-outline"
+              label={lease.inviteStatus ? 'Invite a roommate' : 'Invite the tenant'}
+            />
+          )}
+        </View>
+      )}
+      {canTalk && standingOf(lease, today).state === 'late' && <RemindButton lease={lease} />}
     </RowCard>
   );
 }
+
+/** The members of the lease and, for its landlord, whoever has yet to accept. */
+export function LeasePeople({ lease }) {
+  const uid = useUid();
+  if (uid === lease.landlordId) {
+    return (
+      <>
+        <Invites lease={lease} />
+        <Tenants lease={lease} />
+      </>
+    );
+  }
+
+  const shownIds = lease.tenantIds.length > 1 ? lease.memberIds : othersOn(lease, uid);
+  return (
+    <RowCard>
+      {shownIds.map((id) => (
+        <MemberRow
+          key={id}
+          lease={lease}
+          memberId={id}
+          trailing={id === lease.landlordId && <MessageLink lease={lease} />}
+        />
+      ))}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: 12 },
+});

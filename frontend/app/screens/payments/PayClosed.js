@@ -1,4 +1,5 @@
 import { formatMoney } from '@doorsill/domain/money/format.js';
+import { isPaused, RULE_TITLES, ruleReason } from '@doorsill/domain/payments/rule.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState } from '../../../src/components';
 import { useGoBack } from '../../../src/components/shell/TopBar';
@@ -33,24 +34,38 @@ function PaidAhead() {
   );
 }
 
-function PayoutsClosed({ form: { fees, lease } }) {
+function AskTheLandlord({ lease, ...words }) {
   const { navigate } = useNavigation();
+  const action = { label: 'Message your landlord', onPress: () => navigate('Thread', { leaseId: lease.id }) };
+  return <EmptyState tone="waiting" action={action} {...words} />;
+}
+
+const Paused = ({ form: { lease } }) => (
+  <AskTheLandlord
+    lease={lease}
+    icon="pause-circle-outline"
+    title={RULE_TITLES.paused}
+    message={`Rent is still due, and autopay won’t run. ${ruleReason(lease)}`}
+  />
+);
+
+function PayoutsClosed({ form: { fees, lease } }) {
   return (
-    <EmptyState
+    <AskTheLandlord
+      lease={lease}
       icon="hourglass-outline"
-      tone="waiting"
       title="Paying isn’t open right now"
       message={`${fees.error.message} Ask them how to pay.`}
-      action={{ label: 'Message your landlord', onPress: () => navigate('Thread', { leaseId: lease.id }) }}
     >
       <Button kind="plain" label="Check again" onPress={fees.retry} />
-    </EmptyState>
+    </AskTheLandlord>
   );
 }
 
 /** What stands in place of the form while no payment can be made, or null. */
-export function closedViewFor({ isUnresolved, isPaidAhead, fees }) {
+export function closedViewFor({ lease, isUnresolved, isPaidAhead, fees }) {
   if (isUnresolved) return Checking;
+  if (isPaused(lease)) return Paused;
   if (isPaidAhead) return PaidAhead;
   return fees.error?.reason === 'payouts_closed' ? PayoutsClosed : null;
 }

@@ -10,6 +10,7 @@ import { joinRecords } from '../../../src/hooks/useRecords';
 import { PayAmount } from './PayAmount';
 import { closedViewFor } from './PayClosed';
 import { PayFooter } from './PayFooter';
+import { PaymentRuleNotice } from './PaymentRuleNotice';
 import { PayMethods } from './PayMethods';
 import { PayTotal } from './PayTotal';
 import { UnconfirmedPayment } from './UnconfirmedPayment';
@@ -43,6 +44,7 @@ function PayForm({ navigation, ...subject }) {
           message="There’s no need to pay that again."
         />
       )}
+      <PaymentRuleNotice lease={lease} />
       <PayAmount amount={form.amount} lease={lease} sending={form.sending} />
       <PayMethods form={form} methods={subject.methods} />
       <PayTotal form={form} />

@@ -1,4 +1,7 @@
+import { useLeaseCleanup } from '../../../src/hooks/roommates/useLeaseCleanup';
+import { InviteTenantScreen } from '../roommates/InviteTenantScreen';
 import { PaymentMethodsScreen } from './PaymentMethodsScreen';
+import { PaymentRuleScreen } from './PaymentRuleScreen';
 import { PayoutsScreen } from './PayoutsScreen';
 import { PayScreen } from './PayScreen';
 import { ReceiptScreen } from './ReceiptScreen';
@@ -8,6 +11,9 @@ export default {
     Pay: PayScreen,
     Receipt: ReceiptScreen,
     PaymentMethods: PaymentMethodsScreen,
+    PaymentRule: PaymentRuleScreen,
     Payouts: PayoutsScreen,
+    InviteTenant: InviteTenantScreen,
   },
+  background: [useLeaseCleanup],
 };

@@ -1,3 +1,4 @@
+import { isInForce } from '@doorsill/domain/autopay/quote.js';
 import { preferredMethod } from '@doorsill/domain/payments/methods.js';
 import { autopayChoice } from '@doorsill/domain/schemas/autopay.js';
 import { useWatch } from 'react-hook-form';
@@ -9,9 +10,10 @@ import { useOnline } from '../useOnline';
 import { useProfile } from '../useSession';
 import { useAutopayQuote } from './useAutopayQuote';
 
-const UNCHANGED = { methodId: null, day: null };
+const UNCHANGED = { methodId: null, day: null, share: null };
+const WHOLE_RENT = 0;
 
-/** The method and day on show. The form holds only the tenant's changes, so the rest follows the server. */
+/** The method, day and share on show. The form holds only the tenant's changes, so the rest follows the server. */
 export function useAutopayForm({ lease, autopay, methods }) {
   const today = useToday(lease.timeZone);
   const online = useOnline();
@@ -22,9 +24,18 @@ export function useAutopayForm({ lease, autopay, methods }) {
   const isOn = Boolean(autopay?.enabled);
   const methodWith = (methodId) => methods.find(({ id }) => id === methodId);
   const suggested = preferredMethod(methods, [autopay?.methodId, defaultMethodId], today);
-  const standing = { methodId: isOn ? autopay.methodId : suggested?.id, day: autopay?.day ?? lease.dueDay };
+  const standing = {
+    methodId: isOn ? autopay.methodId : suggested?.id,
+    day: autopay?.day ?? lease.dueDay,
+    share: autopay?.shareCents ?? WHOLE_RENT,
+  };
   const method = methodWith(changes.methodId) ?? methodWith(standing.methodId) ?? null;
-  const choice = { leaseId: lease.id, methodId: method?.id ?? null, day: changes.day ?? standing.day };
+  const choice = {
+    leaseId: lease.id,
+    methodId: method?.id ?? null,
+    day: changes.day ?? standing.day,
+    shareCents: (changes.share ?? standing.share) || null,
+  };
   const quote = useAutopayQuote(choice, { lease, autopay, today });
 
   async function save() {
@@ -47,10 +58,12 @@ export function useAutopayForm({ lease, autopay, methods }) {
     isOn,
     method,
     day: choice.day,
+    shareCents: choice.shareCents,
     quote,
-    isInForce: isOn && choice.methodId === autopay.methodId && choice.day === autopay.day,
+    isInForce: isInForce(autopay, choice),
     chooseMethod: change('methodId'),
     chooseDay: change('day'),
+    chooseShare: (cents) => change('share')(cents ?? WHOLE_RENT),
     canSubmit: online && quote.data?.charges.length > 0,
     submit: form.submit,
     busy: form.busy,

@@ -7,7 +7,13 @@ import { useRecords } from '../useRecords';
  * for its `data`, `latest` keeps the one before, so that the page does not jump.
  */
 export function useAutopayQuote(choice, { lease, autopay, today }) {
-  const revision = JSON.stringify([lease.postedAt, lease.rentChanges, autopay?.updatedAt, today]);
+  const revision = JSON.stringify([
+    lease.postedAt,
+    lease.rentChanges,
+    lease.paymentRule,
+    autopay?.updatedAt,
+    today,
+  ]);
   const quote = useRecords(autopayQuote(choice), revision);
   const [latest, setLatest] = useState(quote.data);
   if (quote.data && quote.data !== latest) setLatest(quote.data);

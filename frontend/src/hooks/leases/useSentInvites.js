@@ -21,9 +21,12 @@ const REVOKE_QUESTION = {
   destructive: true,
 };
 
+/** A revoked invite stays on show only while it is all that the lease has. */
 export const useSentInvites = (lease) =>
   joinRecords([useRecords(invitesOfLease(lease))], (invites) =>
-    invites.filter(({ status }) => status !== 'accepted'),
+    invites.filter(
+      ({ status }) => status === 'pending' || (status === 'revoked' && lease.inviteStatus === 'revoked'),
+    ),
   );
 
 export function useInviteWithLease(inviteId) {
@@ -46,6 +49,9 @@ export function useInviteActions(invite, lease) {
 
   return { copyCode, share, revoke, revoking };
 }
+
+/** `[dismiss, busy]` for an invite that has expired. */
+export const useDismissal = (invite) => useTask(() => revokeInvite(invite.id));
 
 export function useResendForm(invite) {
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import { canTakePayment } from '@doorsill/domain/payments/amounts.js';
 import { preferredMethod } from '@doorsill/domain/payments/methods.js';
+import { isPaused } from '@doorsill/domain/payments/rule.js';
 import { useState } from 'react';
 import { confirmPayment } from '../../stores/payments/attempts';
 import { useToday } from '../useClock';
@@ -11,7 +12,7 @@ import { useAttempt } from './useAttempt';
 import { useAddMethod } from './useMethods';
 import { usePreview } from './usePreview';
 
-export function usePayForm({ lease: liveLease, methods, invoiceId }) {
+export function usePayForm({ lease: liveLease, methods, invoiceId: openedFrom }) {
   const online = useOnline();
   const today = useToday(liveLease.timeZone);
   const attempt = useAttempt(liveLease.id);
@@ -45,13 +46,15 @@ export function usePayForm({ lease: liveLease, methods, invoiceId }) {
     if (added) chooseMethod(added.id);
   }
 
+  // Where only full payments are taken, one charge cannot be paid ahead of the others.
+  const invoiceId = lease.paymentRule ? null : openedFrom;
   const amount = useAmountEntry(lease, invoiceId, today);
   const fees = usePreview({
     lease,
     invoiceId,
     amountCents: amount.cents,
     methodId: method?.id ?? null,
-    enabled: (online || sending) && !amount.isTyping && !isUnresolved,
+    enabled: (online || sending) && !amount.isTyping && !isUnresolved && !isPaused(lease),
   });
 
   return {

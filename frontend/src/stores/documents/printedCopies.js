@@ -3,7 +3,9 @@ import { makePdf } from '../../services/pdf/makePdf';
 import { printPaper } from '../../services/pdf/printPaper';
 import { savedFileUri } from '../../services/savedFiles';
 
-export const printedKey = (paperId) => `printed/${paperId}.pdf`;
+export const PRINTED_FOLDER = 'printed';
+
+export const printedKey = (paperId) => `${PRINTED_FOLDER}/${paperId}.pdf`;
 
 /**
  * Gives `open(compose, onProgress)` for one paper on show. It prints again only when the paper reads

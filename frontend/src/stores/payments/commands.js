@@ -28,3 +28,5 @@ export const removeMethod = ({ id }) => call('methods.remove', { methodId: id })
 /** Gives the account's new state, or null if the sheet was closed. */
 export const setUpPayouts = async () =>
   (await paymentGateway.setUpPayouts()) ? call('payouts.refresh') : null;
+
+export const setPaymentRule = (input) => call('payments.setRule', input);

@@ -1,14 +1,9 @@
-import { dayOf, monthOf, plusDays } from '../calendar/dates.js';
-import { formatDate } from '../calendar/format.js';
+import { laterOf, plusDays } from '../calendar/dates.js';
+import { oldestFirst } from '../ledger/invoices.js';
+import { depositInvoiceId } from './deposit.js';
 import { lastDueDateBy } from './endDates.js';
-import { prorate } from './prorate.js';
+import { formatDays, prorate } from './prorate.js';
 import { firstDueDate, firstRentInvoice, rentInvoice, runsUntil } from './rentSchedule.js';
-
-/** "Jan 31", "Jan 15–31" or "Aug 20–Sep 14". */
-export function formatDays({ from, to }) {
-  if (from === to) return formatDate(from);
-  return `${formatDate(from)}–${monthOf(from) === monthOf(to) ? dayOf(to) : formatDate(to)}`;
-}
 
 function partMonth(lease, days) {
   const invoice = {
@@ -35,8 +30,29 @@ export function unbilledDays(lease, today) {
   return dueDate === today ? null : { from: dueBefore, to, invoice: rentInvoice(lease, dueBefore) };
 }
 
+const openingBalance = (lease, today) => ({
+  id: `${lease.id}_opening`,
+  kind: 'opening_balance',
+  label: 'Opening balance',
+  dueDate: today,
+  amountCents: lease.openingBalanceCents,
+});
+
+const deposit = (lease, today) => ({
+  id: depositInvoiceId(lease.id),
+  kind: 'deposit',
+  label: 'Security deposit',
+  dueDate: laterOf(lease.startDate, today),
+  amountCents: lease.deposit.amountCents,
+});
+
 /** What saving a lease issues, oldest first. */
-export function openingInvoices(lease, { today, billEarlierDays }) {
-  const earlier = billEarlierDays && unbilledDays(lease, today);
-  return [...(earlier ? [earlier.invoice] : []), firstRentInvoice(lease, today)];
-}
+export const openingInvoices = (lease, { today, billEarlierDays }) =>
+  [
+    lease.openingBalanceCents && openingBalance(lease, today),
+    lease.deposit && deposit(lease, today),
+    billEarlierDays && unbilledDays(lease, today)?.invoice,
+    firstRentInvoice(lease, today),
+  ]
+    .filter(Boolean)
+    .sort(oldestFirst);

@@ -1,4 +1,14 @@
-import { dayIn, daysBetween, daysIn, earlierOf, laterOf, monthOf, plusMonths } from '../calendar/dates.js';
+import {
+  dayIn,
+  dayOf,
+  daysBetween,
+  daysIn,
+  earlierOf,
+  laterOf,
+  monthOf,
+  plusMonths,
+} from '../calendar/dates.js';
+import { formatDate } from '../calendar/format.js';
 import { divideHalfUp } from '../money/arithmetic.js';
 
 /** Divisible by 28, 29, 30 and 31, so a day of any month is a whole number of parts. */
@@ -18,4 +28,10 @@ export function prorate({ rentCents, from, to }) {
     parts += days * (PARTS_PER_MONTH / length);
   }
   return divideHalfUp(rentCents * Math.min(parts, PARTS_PER_MONTH), PARTS_PER_MONTH);
+}
+
+/** "Jan 31", "Jan 15–31" or "Aug 20–Sep 14". */
+export function formatDays({ from, to }) {
+  if (from === to) return formatDate(from);
+  return `${formatDate(from)}–${monthOf(from) === monthOf(to) ? dayOf(to) : formatDate(to)}`;
 }

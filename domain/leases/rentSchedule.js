@@ -1,5 +1,7 @@
 import { dayIn, laterOf, monthOf, nextDayOfMonth, plusDays, plusMonths } from '../calendar/dates.js';
 import { formatDate } from '../calendar/format.js';
+import { lastPartMonth } from './lastMonth.js';
+import { formatDays, prorate } from './prorate.js';
 
 export const DAYS_ISSUED_AHEAD = 10;
 
@@ -18,13 +20,20 @@ export const runsUntil = ({ endDate }, date) => !endDate || date <= endDate;
 export const rentOn = ({ rentCents, rentChanges = [] }, date) =>
   rentChanges.findLast(({ from }) => from <= date)?.rentCents ?? rentCents;
 
-export const rentInvoice = (lease, dueDate) => ({
-  id: rentInvoiceId(lease.id, monthOf(dueDate)),
-  kind: 'rent',
-  label: `${formatDate(dueDate, 'month')} rent`,
-  dueDate,
-  amountCents: rentOn(lease, dueDate),
-});
+/** What the last month would cost by the day, as `{ from, to, amountCents }`, or null where it is whole. */
+export function proratedLastMonth(lease) {
+  const days = lastPartMonth(lease);
+  return days && { ...days, amountCents: prorate({ rentCents: rentOn(lease, days.from), ...days }) };
+}
+
+/** A prorated last month keeps the id and kind of any month's rent, so autopay and reminders treat it alike. */
+export function rentInvoice(lease, dueDate) {
+  const invoice = { id: rentInvoiceId(lease.id, monthOf(dueDate)), kind: 'rent', dueDate };
+  const last = lease.prorateLastMonth && proratedLastMonth(lease);
+  return last && dueDate >= last.from
+    ? { ...invoice, label: `Rent for ${formatDays(last)}`, amountCents: last.amountCents }
+    : { ...invoice, label: `${formatDate(dueDate, 'month')} rent`, amountCents: rentOn(lease, dueDate) };
+}
 
 /** The one invoice that saving a lease issues. None falls due after the lease's end. */
 export function firstRentInvoice(lease, today) {

@@ -1,7 +1,7 @@
 import { daysBetween, plusDays } from '../calendar/dates.js';
 import { formatDate } from '../calendar/format.js';
 import { invalidField, Refusal } from '../refusal.js';
-import { rentToIssue, runsUntil } from './rentSchedule.js';
+import { runsUntil } from './rentSchedule.js';
 
 const MOST_DAYS_AHEAD = 731;
 
@@ -44,16 +44,9 @@ export function checkExtension(lease, endDate) {
   );
 }
 
-/** The invoices that an earlier end voided and that `lease`, with its present end, holds again. */
-export const invoicesToReinstate = (lease) =>
-  lease.voidedByEnd.filter(({ dueDate }) => runsUntil(lease, dueDate));
-
-/** What extending to `endDate` bills at once. */
-export function billedByExtension(lease, endDate, today) {
-  const extended = { ...lease, endDate };
-  return [...invoicesToReinstate(extended), ...(lease.billingStarted ? rentToIssue(extended, today) : [])];
-}
+/** A lease that is kept without the app, with nothing in its ledger but unpaid charges. */
+const isUnused = (lease) => lease.tenantId === null && lease.entryCount === lease.openInvoices.length;
 
 /** Cancelling is for a lease that nobody has lived under. Any other is ended. */
 export const canCancel = (lease, today) =>
-  lease.status === 'active' && (!lease.billingStarted || today < lease.startDate);
+  lease.status === 'active' && (!lease.billingStarted || today < lease.startDate || isUnused(lease));

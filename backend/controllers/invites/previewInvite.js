@@ -1,6 +1,6 @@
 import { dateAt } from '@doorsill/domain/calendar/format.js';
 import { comingRentChanges } from '@doorsill/domain/leases/rentChange.js';
-import { rentOn, rentToIssue } from '@doorsill/domain/leases/rentSchedule.js';
+import { proratedLastMonth, rentOn, rentToIssue } from '@doorsill/domain/leases/rentSchedule.js';
 import { unpaidCents } from '@doorsill/domain/ledger/invoices.js';
 import { lookUpInvite } from '../../services/invites/lookUpInvite.js';
 
@@ -27,6 +27,10 @@ export async function previewInvite(context, { code }) {
     endDate,
     rentCents: rentOn(lease, today),
     rentChanges: comingRentChanges(lease, today),
+    lastMonth: lease.prorateLastMonth ? proratedLastMonth(lease) : null,
+    depositCents: lease.deposit?.amountCents ?? null,
+    lateFee: lease.lateFee ?? null,
+    lateFeeFrom: lease.lateFeeFrom ?? null,
     invoices: [
       ...lease.openInvoices.map((invoice) => line(invoice, unpaidCents(invoice))),
       ...rentToIssue(lease, today).map((invoice) => line(invoice, invoice.amountCents)),

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { dateAt } from '@doorsill/domain/calendar/format.js';
+import { depositInvoiceId, newDeposit } from '@doorsill/domain/leases/deposit.js';
 import { openingInvoices } from '@doorsill/domain/leases/openingInvoices.js';
 import { checkNewTerm } from '@doorsill/domain/leases/term.js';
 import { Refusal } from '@doorsill/domain/refusal.js';
@@ -9,6 +11,7 @@ import { endMomentOf, readPlace, recordOccupancy } from '../../services/leases/o
 import { postToLedger } from '../../services/ledger/postToLedger.js';
 import { shardOf } from '../../services/sweep.js';
 import { openThread } from '../../services/threads.js';
+import { recordPayment } from '../ledger/recordPayment.js';
 
 const newLease = ({ uid, user, now }, { unit, property }, terms) => ({
   landlordId: uid,
@@ -24,13 +27,16 @@ const newLease = ({ uid, user, now }, { unit, property }, terms) => ({
   tenantIds: [],
   memberIds: [uid],
   names: { [uid]: user.displayName },
+  inviteStatus: null,
+  inviteCode: null,
 
   ...terms,
   currency: 'USD',
   rentChanges: [],
   leasePdfKey: null,
   status: 'active',
-  billingStarted: false,
+  lateFeeFrom: null,
+  paymentRule: null,
   endsAt: endMomentOf({ ...terms, timeZone: property.timeZone }),
   voidedByEnd: [],
   cancelledAt: null,
@@ -39,34 +45,58 @@ const newLease = ({ uid, user, now }, { unit, property }, terms) => ({
 });
 
 /** After a lost reply the form may have been edited, and "saved" would then be untrue of what it shows. */
-function checkSameTerms(saved, terms) {
-  if (Object.keys(terms).some((field) => saved[field] !== terms[field]))
+function checkSameTerms(saved, terms, contact) {
+  const isInvitedAlike = Boolean(saved.inviteStatus) === Boolean(contact);
+  if (!isInvitedAlike || Object.keys(terms).some((field) => !isDeepStrictEqual(saved[field], terms[field])))
     throw new Refusal(
       'already_saved',
       'This lease was saved before your last edit. Open it from its property.',
     );
 }
 
-export async function createLease(context, { id, unitId, contact, billEarlierDays, ...terms }) {
+/** Its id follows from the lease's, so saving again finishes what a failure cut short and repeats nothing. */
+const recordDeposit = (context, { id, deposit, createdAt, timeZone }, method) =>
+  recordPayment(context, {
+    id: `${id}_held`,
+    leaseId: id,
+    invoiceId: depositInvoiceId(id),
+    amountCents: deposit.amountCents,
+    method,
+    date: dateAt(createdAt, timeZone),
+    note: 'Received before the lease was saved',
+  });
+
+export async function createLease(context, input) {
+  const { id, unitId, contact, billEarlierDays, depositCents, depositPaidBy, ...chosen } = input;
+  const terms = { ...chosen, deposit: newDeposit(depositCents) };
   const inviteId = `${id}_first`;
 
-  await atomically(context, async (work) => {
+  const created = await atomically(context, async (work) => {
     const [saved, place] = await Promise.all([
       work.get(`leases/${id}`),
       readPlace(work, { unitId, landlordId: context.uid }),
     ]);
-    if (saved) return checkSameTerms(leaseOfLandlord(saved, context.uid), terms);
+    if (saved) {
+      checkSameTerms(leaseOfLandlord(saved, context.uid), terms, contact);
+      return saved;
+    }
 
     const today = dateAt(context.now, place.property.timeZone);
     checkNewTerm(terms, today);
-    const lease = work.create(`leases/${id}`, newLease(context, place, terms));
+    // With no invite there is no acceptance for later invoices to wait for.
+    const lease = work.create(`leases/${id}`, {
+      ...newLease(context, place, terms),
+      billingStarted: !contact,
+    });
     recordOccupancy(work, place, { after: lease });
     openThread(work, context, lease);
     postToLedger(work, context, lease, (journal) => {
       for (const invoice of openingInvoices(lease, { today, billEarlierDays })) journal.charge(invoice);
     });
-    await issueInvite(work, context, lease, { id: inviteId, contact });
+    if (contact) await issueInvite(work, context, lease, { id: inviteId, contact });
+    return lease;
   });
 
-  return { leaseId: id, ...(await outcomeOfInvite(context, inviteId)) };
+  if (depositCents && depositPaidBy) await recordDeposit(context, created, depositPaidBy);
+  return { leaseId: id, ...(contact && (await outcomeOfInvite(context, inviteId))) };
 }

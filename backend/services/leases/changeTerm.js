@@ -1,6 +1,5 @@
 import { dateAt } from '@doorsill/domain/calendar/format.js';
 import { runsUntil } from '@doorsill/domain/leases/rentSchedule.js';
-import { notVoid } from '@doorsill/domain/leases/voiding.js';
 import { revokePendingInvites } from '../invites/inviteState.js';
 import { postToLedger } from '../ledger/postToLedger.js';
 import { endMomentOf, readPlace, recordOccupancy } from './occupancy.js';
@@ -22,8 +21,8 @@ export async function changeTerm(work, context, lease, fields = {}, record) {
   });
 }
 
-/** A lease's invoices that stand and fall due after `date`, oldest first. With no date, all of them. */
-export async function invoicesDueAfter(work, { db }, lease, date = '') {
+/** A lease's invoices that fall due after `date`, oldest first. With no date, all of them. */
+export function invoicesDueAfter(work, { db }, lease, date = '') {
   const later = db.collection('invoices').where('leaseId', '==', lease.id).where('dueDate', '>', date);
-  return (await work.query(later.orderBy('dueDate'))).filter(notVoid);
+  return work.query(later.orderBy('dueDate'));
 }

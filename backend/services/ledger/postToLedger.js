@@ -6,6 +6,7 @@ import { oldestUncovered } from '@doorsill/domain/ledger/invoices.js';
 import { Journal } from '@doorsill/domain/ledger/journal.js';
 import { FieldValue } from 'firebase-admin/firestore';
 import { fileInvoice } from '../documents/fileDocument.js';
+import { lateFeeTiming } from '../leases/lateFeeTiming.js';
 import { resumeReminders, scheduleReminders } from '../reminders/scheduleReminders.js';
 import { hasCome } from '../sweep.js';
 
@@ -36,7 +37,12 @@ export function postToLedger(work, context, lease, record) {
   record(journal);
   const { entries, issued, changed, leaseChanges } = journal.close();
 
-  const fields = { ...leaseChanges, ...nextMoments({ ...lease, ...leaseChanges }) };
+  const changedLease = { ...lease, ...leaseChanges };
+  const fields = {
+    ...leaseChanges,
+    ...nextMoments(changedLease),
+    ...lateFeeTiming(changedLease, journal.today),
+  };
   const posted = { ...lease, ...fields };
   const origin = {
     leaseId: lease.id,

@@ -1,4 +1,6 @@
 import { formatDate } from '@doorsill/domain/calendar/format.js';
+import { depositDocumentId } from '@doorsill/domain/leases/deposit.js';
+import { describeLateFee } from '@doorsill/domain/leases/lateFees.js';
 import { sumOf } from '@doorsill/domain/money/arithmetic.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { counted, placeOf } from '@doorsill/domain/words.js';
@@ -17,13 +19,19 @@ const aboutLease = (lease, role, title, ...sentences) => ({
 /** A tenant learns of a change to their terms whatever their preferences say. */
 const newTerms = (lease, ...words) => ({ ...aboutLease(lease, 'tenant', ...words), urgent: true });
 
-function invoicesWere(invoices, what) {
-  if (invoices.length === 0) return null;
-  const total = formatMoney(sumOf(invoices, ({ amountCents }) => amountCents));
-  return invoices.length === 1
-    ? `${invoices[0].label} (${total}) was ${what}.`
-    : `${counted(invoices.length, 'invoice')} (${total}) were ${what}.`;
-}
+const POSTED_AS = { void: 'voided', credit: 'credited', charge: 'billed' };
+
+/** A sentence for each type of ledger entry among `entries`. */
+const whatWasPosted = (entries) =>
+  Object.entries(POSTED_AS).map(([type, what]) => {
+    const posted = entries.filter((entry) => entry.type === type);
+    if (posted.length === 0) return null;
+    const total = formatMoney(Math.abs(sumOf(posted, ({ amountCents }) => amountCents)));
+    if (type === 'credit') return `${total} was ${what} for unused days.`;
+    return posted.length === 1
+      ? `${posted[0].label} (${total}) was ${what}.`
+      : `${counted(posted.length, 'invoice')} (${total}) were ${what}.`;
+  });
 
 function whatIsLeft({ balanceCents, creditCents }, role) {
   if (balanceCents > 0) return `The balance is ${formatMoney(balanceCents)}.`;
@@ -50,20 +58,20 @@ export default {
       `From ${day(from)}, rent for ${placeOf(lease)} is ${formatMoney(rentCents)} a month${rentCents === wasCents ? '' : ` instead of ${formatMoney(wasCents)}`}.`,
     ),
 
-  lease_extended: ({ lease, billed }) =>
+  lease_extended: ({ lease, entries }) =>
     newTerms(
       lease,
       'Your lease was extended',
       `${placeOf(lease)} now runs ${lease.endDate ? `until ${day(lease.endDate)}` : 'month to month'}.`,
-      invoicesWere(billed, 'billed'),
+      ...whatWasPosted(entries),
     ),
 
-  lease_end_set: ({ lease, voided }) =>
+  lease_end_set: ({ lease, entries }) =>
     newTerms(
       lease,
       lease.status === 'ended' ? 'Your lease has ended' : 'Your lease is ending',
       `The last day at ${placeOf(lease)} ${lease.status === 'ended' ? 'was' : 'is'} ${day(lease.endDate)}.`,
-      invoicesWere(voided, 'voided'),
+      ...whatWasPosted(entries),
       whatIsLeft(lease, 'tenant'),
     ),
 
@@ -83,6 +91,50 @@ export default {
       `The lease of ${placeOf(lease)} ended ${day(lease.endDate)}.`,
       whatIsLeft(lease, role) ?? 'Nothing is owed.',
     ),
+
+  late_fee_set: ({ lease }) =>
+    lease.lateFee
+      ? newTerms(
+          lease,
+          'Your late fee is changing',
+          `For rent due from ${day(lease.lateFeeFrom)}, the late fee for ${placeOf(lease)} is ${describeLateFee(lease.lateFee)}.`,
+        )
+      : aboutLease(lease, 'tenant', 'No more late fees', `${placeOf(lease)} no longer has a late fee.`),
+
+  late_fee_charged: ({ lease, fee, role }) => ({
+    ...aboutLease(
+      lease,
+      role,
+      `A ${formatMoney(fee.amountCents)} late fee was added`,
+      `${fee.label} is now due for ${placeOf(lease)}.`,
+      role === 'tenant' ? whatIsLeft(lease, role) : 'You can waive it from the lease.',
+    ),
+    tone: 'waiting',
+  }),
+
+  late_fee_waived: ({ lease, fee }) => ({
+    ...aboutLease(
+      lease,
+      'tenant',
+      `A ${formatMoney(fee.amountCents)} late fee was waived`,
+      `${fee.label} is no longer owed for ${placeOf(lease)}.`,
+      fee.paidCents > 0 && `The ${formatMoney(fee.paidCents)} paid on it is credited to you.`,
+    ),
+    tone: 'good',
+  }),
+
+  deposit_settled: ({ lease, settlement: { heldCents, returnedCents, owedCents } }) => ({
+    ...newTerms(
+      lease,
+      'Your deposit was settled',
+      `Of the ${formatMoney(heldCents)} held for ${placeOf(lease)}, your landlord is returning ${returnedCents > 0 ? formatMoney(returnedCents) : 'nothing'}.`,
+      owedCents > 0 && `${formatMoney(owedCents)} is still owed.`,
+      'The statement is in Documents.',
+    ),
+    tone: 'brand',
+    link: { screen: 'Document', params: { documentId: depositDocumentId(lease.id) } },
+    actionLabel: 'See the statement',
+  }),
 
   invoice_voided: ({ lease, invoice, reason }) =>
     aboutLease(

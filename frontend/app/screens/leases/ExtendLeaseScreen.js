@@ -2,29 +2,18 @@ import { plusDays } from '@doorsill/domain/calendar/dates.js';
 import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { extendedBy } from '@doorsill/domain/leases/endDates.js';
 import { ordinalDay } from '@doorsill/domain/words.js';
-import { Fact, FilterChips } from '../../../src/components';
+import { FilterChips } from '../../../src/components';
 import { DateField, FormField } from '../../../src/components/form';
 import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useExtensionForm } from '../../../src/hooks/leases/useExtensionForm';
 import { leaseFormScreen } from './leaseFormScreen';
-import { WhatHappensNext } from './WhatHappensNext';
+import { NewEndOutlook } from './NewEndOutlook';
 
-const Outlook = ({ lease, endDate, billed }) => (
-  <WhatHappensNext
-    note={`Rent stays due on the ${ordinalDay(lease.dueDay)} of each month. Your tenant is told at once.`}
-  >
-    <Fact
-      label="The lease runs"
-      value={endDate ? `Until ${formatDate(endDate, 'medium')}` : 'Month to month'}
-    />
-    {billed.map(({ id, label, amountCents }) => (
-      <Fact key={id} label={`${label} is billed now`} cents={amountCents} />
-    ))}
-  </WhatHappensNext>
-);
+const noteFor = ({ endDate, dueDay }) =>
+  `The lease runs ${endDate ? `until ${formatDate(endDate, 'medium')}` : 'month to month'}. Rent stays due on the ${ordinalDay(dueDay)} of each month.`;
 
 function ExtendLeaseForm({ bar, lease }) {
-  const { form, oldEnd, outlook } = useExtensionForm(lease);
+  const { form, oldEnd, ...effects } = useExtensionForm(lease);
   const lengths = [
     { label: '6 months', value: extendedBy(oldEnd, 6) },
     { label: '1 year', value: extendedBy(oldEnd, 12) },
@@ -43,7 +32,7 @@ function ExtendLeaseForm({ bar, lease }) {
         min={plusDays(oldEnd, 1)}
         hint={`The current last day is ${formatDate(oldEnd, 'medium')}.`}
       />
-      {outlook && <Outlook lease={lease} {...outlook} />}
+      <NewEndOutlook form={form} lease={lease} noteFor={noteFor} {...effects} />
     </FormScreen>
   );
 }

@@ -63,7 +63,9 @@ const Offer = ({ offer }) => (
       <Money variant="balance" cents={offer.rentCents} />
       <Text variant="caption">Due on the {ordinalDay(offer.dueDay)} of each month</Text>
     </MoneyBlock>
-    <TermFacts {...offer} />
+    <TermFacts {...offer}>
+      {Boolean(offer.depositCents) && <Fact label="Security deposit" cents={offer.depositCents} />}
+    </TermFacts>
     <FirstInvoices invoices={offer.invoices} />
     <Text variant="caption" center>
       {inviteDeadline(offer.expiresAt, offer.timeZone)}

@@ -9,6 +9,7 @@ import { useOnline } from '../../../src/hooks/useOnline';
 import { useUid } from '../../../src/hooks/useSession';
 import { LeaseDocuments } from '../documents/LeaseDocuments';
 import { LeaseBalance } from './LeaseBalance';
+import { LeaseDeposit } from './LeaseDeposit';
 import { LeasePeople } from './LeasePeople';
 import { LeaseTerms } from './LeaseTerms';
 import { LedgerRow } from './LedgerRow';
@@ -78,6 +79,7 @@ export function LeaseScreen({ route }) {
           <>
             <LeaseBalance lease={lease} />
             <LeasePeople lease={lease} />
+            <LeaseDeposit lease={lease} />
             <LeaseTerms lease={lease} />
             <LatestEntries lease={lease} />
             <LeaseDocuments lease={lease} />

@@ -1,6 +1,6 @@
 import { formatMoment } from '@doorsill/domain/calendar/format.js';
 import { comingRentChanges } from '@doorsill/domain/leases/rentChange.js';
-import { rentOn, runsUntil } from '@doorsill/domain/leases/rentSchedule.js';
+import { proratedLastMonth, rentOn, runsUntil } from '@doorsill/domain/leases/rentSchedule.js';
 import { timeLeft } from '@doorsill/domain/leases/timeLeft.js';
 import { ordinalDay } from '@doorsill/domain/words.js';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,11 @@ export function LeaseTerms({ lease }) {
   const { words, fraction } = timeLeft(lease, today);
   return (
     <Section label="Terms">
-      <TermFacts {...lease} rentChanges={comingRentChanges(lease, today)}>
+      <TermFacts
+        {...lease}
+        rentChanges={comingRentChanges(lease, today)}
+        lastMonth={lease.prorateLastMonth && proratedLastMonth(lease)}
+      >
         <Row icon={PROPERTY_TYPES[lease.propertyType].icon} title={words} detail={lease.addressText}>
           {fraction !== undefined && (
             <View style={styles.progress}>

@@ -1,6 +1,9 @@
-import { ordinalDay } from '@doorsill/domain/words.js';
+import { daysBetween, daysIn, monthOf } from '@doorsill/domain/calendar/dates.js';
+import { formatDays } from '@doorsill/domain/leases/prorate.js';
+import { formatMoney } from '@doorsill/domain/money/format.js';
+import { counted, ordinalDay } from '@doorsill/domain/words.js';
 import { useState } from 'react';
-import { Card, Icon, Sheet, Text } from '../../../src/components';
+import { Card, Icon, Sheet, SwitchRow, Text } from '../../../src/components';
 import { DayGrid, FormField, PickerField } from '../../../src/components/form';
 
 export function DueDayField({ label, error, value, onChange }) {
@@ -43,5 +46,34 @@ export const ContactField = ({ form, hint }) => (
     autoComplete="off"
     enterKeyHint="done"
     trailing={<Icon name="mail-outline" tone="soft" />}
+  />
+);
+
+function countDays({ from, to }) {
+  const days = daysBetween(from, to) + 1;
+  return monthOf(from) === monthOf(to) ? `${days} of ${daysIn(monthOf(from))} days` : counted(days, 'day');
+}
+
+const SwitchField = ({ title, detail, value, onChange }) => (
+  <SwitchRow title={title} detail={detail} value={value} onChange={onChange} />
+);
+
+export const EarlierDaysField = ({ form, days }) => (
+  <FormField
+    form={form}
+    name="billEarlierDays"
+    as={SwitchField}
+    title={`Also bill ${formatDays(days)}`}
+    detail={`${days.invoice.kind === 'rent' ? 'The month under way' : countDays(days)} · ${formatMoney(days.invoice.amountCents)}`}
+  />
+);
+
+export const LastMonthField = ({ form, lastMonth }) => (
+  <FormField
+    form={form}
+    name="prorateLastMonth"
+    as={SwitchField}
+    title="Prorate the last month"
+    detail={`${formatDays(lastMonth)} · ${countDays(lastMonth)} · ${formatMoney(lastMonth.amountCents)}`}
   />
 );

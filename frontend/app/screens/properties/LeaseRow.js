@@ -25,7 +25,7 @@ function endedLook({ cancelledAt, balanceCents, creditCents }) {
 
 export function LeaseChip({ lease }) {
   if (lease.status === 'ended') return <Chip {...endedLook(lease)} />;
-  if (lease.inviteStatus !== 'accepted') return <Chip {...STATUSES.invite[lease.inviteStatus]} />;
+  if (!lease.billingStarted) return <Chip {...STATUSES.invite[lease.inviteStatus]} />;
   return <StandingChip lease={lease} />;
 }
 

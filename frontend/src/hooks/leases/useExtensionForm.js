@@ -1,10 +1,11 @@
 import { extendedBy } from '@doorsill/domain/leases/endDates.js';
-import { billedByExtension, isLaterEnd } from '@doorsill/domain/leases/term.js';
+import { isLaterEnd } from '@doorsill/domain/leases/term.js';
 import { extendLeaseInput } from '@doorsill/domain/schemas/leases.js';
 import { useState } from 'react';
 import { extendLease } from '../../stores/leases/commands';
 import { useToday } from '../useClock';
 import { useLeaseForm } from './useLeaseForm';
+import { useNewEndOutlook } from './useNewEndOutlook';
 
 export function useExtensionForm(lease) {
   const today = useToday(lease.timeZone);
@@ -13,16 +14,9 @@ export function useExtensionForm(lease) {
 
   const form = useLeaseForm(lease, {
     schema: extendLeaseInput,
-    defaultValues: { endDate: extendedBy(oldEnd, 12) },
+    defaultValues: { endDate: extendedBy(oldEnd, 12), prorateLastMonth: Boolean(lease.prorateLastMonth) },
     save: extendLease,
     done: 'The lease is extended.',
   });
-
-  const { endDate } = form.values;
-  const isValid = form.input && isLaterEnd(lease, endDate);
-  return {
-    form,
-    oldEnd,
-    outlook: isValid ? { endDate, billed: billedByExtension(lease, endDate, today) } : null,
-  };
+  return { form, oldEnd, ...useNewEndOutlook(lease, form, isLaterEnd) };
 }

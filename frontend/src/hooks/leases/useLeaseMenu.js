@@ -1,6 +1,8 @@
+import { awaitsSettlement } from '@doorsill/domain/leases/deposit.js';
 import { rentChangeDates } from '@doorsill/domain/leases/rentChange.js';
 import { canCancel } from '@doorsill/domain/leases/term.js';
 import { untouchedInvoices } from '@doorsill/domain/leases/voiding.js';
+import { LIMITS } from '@doorsill/domain/limits.js';
 import { useNavigation } from '@react-navigation/native';
 import { choose, confirm } from '../../context/dialogs';
 import { cancelLease } from '../../stores/leases/commands';
@@ -20,12 +22,54 @@ async function askAndCancel(lease) {
   if (await confirm(CANCEL_QUESTION)) await cancelLease(lease.id);
 }
 
+const always = () => true;
+const isActive = (lease) => lease.status === 'active';
+
 /** What a landlord can do to a lease `when(lease, today)`. Each opens a `screen`, or has a `run(lease)`. */
 const ACTIONS = [
+  {
+    look: { label: 'Settle the deposit', detail: 'Itemize what you keep', icon: 'shield-checkmark-outline' },
+    when: awaitsSettlement,
+    screen: 'SettleDeposit',
+  },
+  {
+    look: { label: 'Record a payment', detail: 'Cash, a check or a transfer', icon: 'cash-outline' },
+    when: always,
+    screen: 'RecordPayment',
+  },
+  {
+    look: {
+      label: 'Add a charge or credit',
+      detail: 'Such as water or a repair',
+      icon: 'add-circle-outline',
+    },
+    when: always,
+    screen: 'AddCharge',
+  },
+  {
+    look: { label: 'Waive a late fee', detail: 'Paid or not', icon: 'heart-outline' },
+    when: (lease) => lease.hadLateFee,
+    screen: 'WaiveLateFee',
+  },
+  {
+    look: { label: 'Invite a tenant', detail: 'Roommates share one balance', icon: 'person-add-outline' },
+    when: (lease) => isActive(lease) && lease.tenantIds.length < LIMITS.tenantsPerLease,
+    screen: 'InviteTenant',
+  },
   {
     look: { label: 'Change the rent', detail: 'From a coming due date', icon: 'trending-up-outline' },
     when: (lease, today) => rentChangeDates(lease, today).length > 0,
     screen: 'ChangeRent',
+  },
+  {
+    look: { label: 'Set the late fee', detail: 'Flat, a percent or none', icon: 'alarm-outline' },
+    when: isActive,
+    screen: 'LateFee',
+  },
+  {
+    look: { label: 'Payment controls', detail: 'Full payments only, or paused', icon: 'hand-left-outline' },
+    when: (lease) => lease.tenantIds.length > 0,
+    screen: 'PaymentRule',
   },
   {
     look: {
@@ -43,7 +87,7 @@ const ACTIONS = [
   },
   {
     look: { label: 'End the lease', detail: 'Choose its last day', icon: 'flag-outline', tone: 'bad' },
-    when: (lease) => lease.status === 'active' && lease.endDate !== lease.startDate,
+    when: (lease) => isActive(lease) && lease.endDate !== lease.startDate,
     screen: 'EndLease',
   },
   {

@@ -1,4 +1,5 @@
 import { authorizationPaper } from '@doorsill/domain/papers/authorization.js';
+import { depositStatementPaper } from '@doorsill/domain/papers/depositStatement.js';
 import { invoicePaper } from '@doorsill/domain/papers/invoice.js';
 import { invoiceById } from '../history/sources';
 import { fetchStatementPaper } from '../landlord/statements';
@@ -14,4 +15,5 @@ export const PAPER_KINDS = {
   },
   statement: { paper: fetchStatementPaper },
   authorization: { paper: authorizationPaper },
+  deposit: { paper: depositStatementPaper },
 };

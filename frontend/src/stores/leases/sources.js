@@ -20,6 +20,16 @@ export const invoicesDueAfter = (leaseId, date) => ({
   orderBy: [['dueDate', 'asc']],
 });
 
+export const lateFeesOf = (leaseId) => ({
+  collection: 'invoices',
+  where: [
+    ['leaseId', '==', leaseId],
+    ['kind', '==', 'late_fee'],
+  ],
+  orderBy: [['dueDate', 'desc']],
+  limit: PAGE_SIZE,
+});
+
 /** For the landlord alone: the latest invite to each person. */
 export const invitesOfLease = (lease) => ({
   collection: 'invites',

@@ -1,0 +1,43 @@
+import {
+  depositDocumentId,
+  depositInvoiceId,
+  obstacleToSettling,
+  settlementOf,
+} from '@doorsill/domain/leases/deposit.js';
+import { Refusal } from '@doorsill/domain/refusal.js';
+import { fileDocument } from '../../services/documents/fileDocument.js';
+import { changeOwnLease } from '../../services/leases/changeOwnLease.js';
+import { tellTenants } from '../../services/leases/tell.js';
+import { postToLedger } from '../../services/ledger/postToLedger.js';
+
+export const settleDeposit = (context, { id, leaseId, deductions, note, returnedCents }) =>
+  changeOwnLease(context, leaseId, async (work, lease, today) => {
+    if (lease.deposit?.settlement?.id === id) return;
+    const obstacle = obstacleToSettling(lease, today);
+    if (obstacle) throw new Refusal('cannot_settle', obstacle);
+
+    const facts = { id, date: today, endDate: lease.endDate, note: note || null };
+    const settlement = { ...settlementOf(lease, deductions), ...facts };
+    if (settlement.returnedCents !== returnedCents)
+      throw new Refusal('balance_changed', 'The balance has just changed. Check the figures and try again.');
+
+    const invoice = await work.get(`invoices/${depositInvoiceId(leaseId)}`);
+    postToLedger(work, context, lease, (journal) => {
+      deductions.forEach((deduction, index) =>
+        journal.charge(
+          { ...deduction, id: `${leaseId}_deduction${index + 1}`, kind: 'charge', dueDate: today },
+          { note: 'Deducted from the deposit' },
+        ),
+      );
+      journal.settleDeposit(invoice, { note: settlement.note });
+      journal.changeLease({ deposit: { ...lease.deposit, settlement } });
+    });
+    fileDocument(work, context, {
+      id: depositDocumentId(leaseId),
+      kind: 'other',
+      title: 'Deposit statement',
+      source: { ...settlement, type: 'deposit' },
+      lease,
+    });
+    tellTenants(work, context, 'deposit_settled', { lease, settlement });
+  });

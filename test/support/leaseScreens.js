@@ -14,3 +14,9 @@ export async function manage(page, action) {
   await tap(page, 'Manage lease');
   await page.getByRole('button', { name: action }).click();
 }
+
+export async function addDeduction(page, number, label, amount) {
+  await tap(page, 'Add a deduction');
+  await field(page, `Deduction ${number}`).fill(label);
+  await field(page, `Amount ${number}`).fill(amount);
+}

@@ -22,6 +22,7 @@ export async function givenLease(
     dateAt(await world.services.clock.now(), (await world.read(`properties/${propertyId}`)).timeZone);
 
   const { leaseId, inviteCode } = await landlord.call('leases.create', {
+    tenantName: 'Maya Okafor',
     ...terms,
     id: randomUUID(),
     unitId,

@@ -8,5 +8,9 @@ export const othersOn = (lease, uid) => lease.memberIds.filter((memberId) => mem
 /** Who is across the table: the landlord for a tenant, and every tenant for the landlord. */
 export function otherSideOf(lease, uid) {
   if (uid !== lease.landlordId) return nameOf(lease, lease.landlordId);
-  return lease.tenantIds.map((tenantId) => nameOf(lease, tenantId)).join(', ') || 'No tenant yet';
+  return (
+    lease.tenantIds.map((tenantId) => nameOf(lease, tenantId)).join(', ') ||
+    lease.tenantName ||
+    'No tenant yet'
+  );
 }

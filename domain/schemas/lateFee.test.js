@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { lateFee } from './lateFee.js';
 
-const typed = (fields) => lateFee.safeParse({ kind: 'percent', graceDays: ' 5', basisPoints: '5', amountCents: '', ...fields });
+const typed = (fields) =>
+  lateFee.safeParse({ kind: 'percent', graceDays: ' 5', basisPoints: '5', amountCents: '', ...fields });
 
 test.each([
   ['5', 500],

@@ -38,6 +38,7 @@ export const createLeaseInput = leaseTerms
     unitId: recordId,
     // Null keeps the lease for a tenant who does not use the app.
     contact: contact.nullable(),
+    tenantName: optionalText(LIMITS.name),
     billEarlierDays: offUnlessChosen,
     prorateLastMonth: offUnlessChosen,
     depositPaidBy: z.enum(Object.keys(OUTSIDE_METHODS)).nullable().default(null),
@@ -45,6 +46,10 @@ export const createLeaseInput = leaseTerms
   .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
     path: ['endDate'],
     message: 'Choose an end on or after the start.',
+  })
+  .refine((input) => input.contact !== null || input.tenantName, {
+    path: ['tenantName'],
+    message: 'Enter your tenant’s name.',
   });
 
 export const leaseInput = z.object({ leaseId: recordId });

@@ -5,7 +5,10 @@ import { field, openTab, tap } from '../support/controls.js';
 import { drawnPage } from '../support/documents.js';
 import { addDeduction, fillDate, manage, newLeasePath, skipTo } from '../support/leaseScreens.js';
 
-test('a lease with a deposit and a late fee runs from its form to a deposit statement', async ({ world, openApp }) => {
+test('a lease with a deposit and a late fee runs from its form to a deposit statement', async ({
+  world,
+  openApp,
+}) => {
   await skipTo(world, '2027-06-01');
   const property = await givenProperty(world);
   const tenant = await world.signUp({ role: 'tenant', displayName: 'Maya Okafor' });
@@ -32,7 +35,11 @@ test('a lease with a deposit and a late fee runs from its form to a deposit stat
   await expect(tenantPage.getByTestId('balance')).toHaveText('$3,500.00');
 
   await skipTo(world, '2027-06-20');
-  await givenPaid(world, tenant, { leaseId, methodId: await givenMethod(world, tenant), amountCents: 350000 });
+  await givenPaid(world, tenant, {
+    leaseId,
+    methodId: await givenMethod(world, tenant),
+    amountCents: 350000,
+  });
   await page.reload();
   await expect(page.getByTestId('lease-balance')).toHaveText('$50.00');
   await expect(shown(page, 'Held', { exact: true })).toBeVisible();

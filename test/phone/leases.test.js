@@ -82,6 +82,12 @@ test('a lease is set up with the system’s date picker, and saving again after 
     startDate: '2027-08-20',
     endDate: null,
     billEarlierDays: true,
+    prorateLastMonth: false,
+    depositCents: null,
+    depositPaidBy: null,
+    lateFee: null,
+    tenantName: '',
+    openingBalanceCents: null,
     contact: '+14155550134',
   });
   expect(screen.getByRole('button', { name: 'Manage lease' })).toBeOnTheScreen();
@@ -148,9 +154,9 @@ test('each of the landlord’s changes sends what its form holds', async () => {
 
   expect(sent).toEqual([
     ['changeRent', { leaseId, rentCents: 155000, from: '2027-03-01' }],
-    ['extend', { leaseId, endDate: null }],
+    ['extend', { leaseId, endDate: null, prorateLastMonth: false }],
     ['voidInvoice', { leaseId, invoiceId: 'lease_2027-02', reason: 'Free month' }],
-    ['end', { leaseId, endDate: '2027-06-30' }],
+    ['end', { leaseId, endDate: '2027-06-30', prorateLastMonth: false }],
   ]);
   await openScreen('Ledger', { leaseId });
   expect(screen.getByRole('heading', { name: '2027' })).toBeOnTheScreen();

@@ -55,10 +55,12 @@ test('a lease is saved with a deposit, a late fee and an opening balance, and no
   type('Of unpaid rent', '2.5');
   expect(screen.getByLabelText('Of unpaid rent')).toHaveProp('inputMode', 'decimal');
   await press('switch', /won’t use the app/);
+  type('Tenant’s name', 'Walter Brandt');
   await press('button', 'Save lease');
 
   expect(sent.mock.lastCall[0]).toMatchObject({
     contact: null,
+    tenantName: 'Walter Brandt',
     depositCents: 200000,
     openingBalanceCents: 7550,
     lateFee: { kind: 'percent', graceDays: 5, basisPoints: 250 },

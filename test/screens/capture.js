@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { fromRoot } from '../../scripts/paths.js';
+import { shown } from '../support/browser.js';
 
 const WCAG_A_AND_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -32,3 +33,10 @@ export async function capture(page, name) {
   await save(page, `${name}.narrow`);
   await page.setViewportSize(usual);
 }
+
+/** Captures into `area` once the page shows `text` and has finished loading. */
+export const capturerFor = (area) => async (page, text, name) => {
+  await expect(shown(page, text).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
+  await capture(page, `${area}/${name}`);
+};

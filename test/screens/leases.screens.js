@@ -5,22 +5,13 @@ import { givenProperty } from '../../dev/scenarios/properties.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
 import { pickFile } from '../support/documents.js';
 import { field, tap } from '../support/landlord.js';
-import { fillDate, manage, newLeasePath } from '../support/leaseScreens.js';
-import { capture } from './capture.js';
+import { fillDate, manage, newLeasePath, skipTo } from '../support/leaseScreens.js';
+import { capturerFor } from './capture.js';
 
 const LONG_NAME = 'The Residences at Wolfeschlegelsteinhausenbergerdorff Park and Gardens, Tower II';
 const TALL = { viewport: { width: 390, height: 1300 } };
 
-async function skipTo(world, date) {
-  await world.services.clock.runFrom(`${date}T15:00:00Z`);
-  await world.passTime();
-}
-
-async function captureWith(page, text, name) {
-  await expect(shown(page, text).first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
-  await capture(page, `leases/${name}`);
-}
+const captureWith = capturerFor('leases');
 
 test.beforeEach(({ world }) => skipTo(world, '2027-01-15'));
 
@@ -41,7 +32,7 @@ test('setting up a lease, and its invite’s states', async ({ world, openApp })
   await tap(page, 'Close');
   await pickFile(shown(page, 'Add the signed lease'), 'Signed lease.pdf', await makePdf());
   await captureWith(page, 'First invoice, due Feb 1', 'new');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Also bill' }).click();
   await captureWith(page, 'Rent for Jan 15–31', 'new-part-month');
 
   await world.services.mail.setDown(true);
@@ -147,7 +138,7 @@ test('the longest names and the largest rent', async ({ world, openApp }) => {
   const page = await openApp(landlord, TALL);
   await page.goto(newLeasePath(property));
   await field(page, 'Monthly rent').fill('250000');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Also bill' }).click();
   await captureWith(page, 'Rent for Jan 15–31', 'long-new');
   await page.goto(`/leases/${leaseId}`);
   await captureWith(page, 'Not accepted yet', 'long-invite-sent');

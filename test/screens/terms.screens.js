@@ -21,6 +21,7 @@ test('a new lease with every term, kept without the app', async ({ world, openAp
   await fillDate(page, 'End date', '2028-01-14');
   await page.getByRole('switch', { name: 'Prorate' }).click();
   await page.getByRole('switch', { name: 'use the app' }).click();
+  await field(page, 'Tenant’s name').fill('Walter Brandt');
   await tap(page, /^Deposit, late fee/);
   await field(page, 'Security deposit').fill('250000');
   await page.getByRole('radio', { name: 'Percent' }).click();

@@ -1,7 +1,13 @@
-import { tap } from './landlord.js';
+import { field, tap } from './landlord.js';
 
 export const newLeasePath = ({ propertyId, unitIds }) =>
   `/property/${propertyId}/unit/${unitIds[0]}/new-lease`;
+
+/** Jumps to that morning in New York and sweeps once. */
+export async function skipTo(world, date) {
+  await world.services.clock.runFrom(`${date}T15:00:00Z`);
+  await world.passTime();
+}
 
 export async function fillDate(page, label, date) {
   const input = page.getByLabel(label, { exact: true });

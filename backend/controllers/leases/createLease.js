@@ -9,9 +9,9 @@ import { issueInvite, outcomeOfInvite } from '../../services/invites/issueInvite
 import { leaseOfLandlord } from '../../services/leaseAccess.js';
 import { endMomentOf, readPlace, recordOccupancy } from '../../services/leases/occupancy.js';
 import { postToLedger } from '../../services/ledger/postToLedger.js';
+import { enterOutsidePayment } from '../../services/payments/enterOutsidePayment.js';
 import { shardOf } from '../../services/sweep.js';
 import { openThread } from '../../services/threads.js';
-import { recordPayment } from '../ledger/recordPayment.js';
 
 const newLease = ({ uid, user, now }, { unit, property }, terms) => ({
   landlordId: uid,
@@ -45,41 +45,38 @@ const newLease = ({ uid, user, now }, { unit, property }, terms) => ({
 });
 
 /** After a lost reply the form may have been edited, and "saved" would then be untrue of what it shows. */
-function checkSameTerms(saved, terms, contact) {
-  const isInvitedAlike = Boolean(saved.inviteStatus) === Boolean(contact);
-  if (!isInvitedAlike || Object.keys(terms).some((field) => !isDeepStrictEqual(saved[field], terms[field])))
+function checkSameTerms(saved, terms) {
+  if (Object.keys(terms).some((field) => !isDeepStrictEqual(saved[field], terms[field])))
     throw new Refusal(
       'already_saved',
       'This lease was saved before your last edit. Open it from its property.',
     );
 }
 
-/** Its id follows from the lease's, so saving again finishes what a failure cut short and repeats nothing. */
-const recordDeposit = (context, { id, deposit, createdAt, timeZone }, method) =>
-  recordPayment(context, {
-    id: `${id}_held`,
-    leaseId: id,
-    invoiceId: depositInvoiceId(id),
-    amountCents: deposit.amountCents,
-    method,
-    date: dateAt(createdAt, timeZone),
-    note: 'Received before the lease was saved',
-  });
+const depositInHand = ({ id, deposit }, method, today) => ({
+  id: `${id}_held`,
+  invoiceId: depositInvoiceId(id),
+  amountCents: deposit.amountCents,
+  method,
+  date: today,
+  note: 'Received before the lease was saved',
+});
 
 export async function createLease(context, input) {
   const { id, unitId, contact, billEarlierDays, depositCents, depositPaidBy, ...chosen } = input;
-  const terms = { ...chosen, deposit: newDeposit(depositCents) };
+  const terms = {
+    ...chosen,
+    deposit: newDeposit(depositCents),
+    tenantName: contact ? null : chosen.tenantName,
+  };
   const inviteId = `${id}_first`;
 
-  const created = await atomically(context, async (work) => {
+  await atomically(context, async (work) => {
     const [saved, place] = await Promise.all([
       work.get(`leases/${id}`),
       readPlace(work, { unitId, landlordId: context.uid }),
     ]);
-    if (saved) {
-      checkSameTerms(leaseOfLandlord(saved, context.uid), terms, contact);
-      return saved;
-    }
+    if (saved) return checkSameTerms(leaseOfLandlord(saved, context.uid), terms);
 
     const today = dateAt(context.now, place.property.timeZone);
     checkNewTerm(terms, today);
@@ -90,13 +87,13 @@ export async function createLease(context, input) {
     });
     recordOccupancy(work, place, { after: lease });
     openThread(work, context, lease);
-    postToLedger(work, context, lease, (journal) => {
+    const posted = postToLedger(work, context, lease, (journal) => {
       for (const invoice of openingInvoices(lease, { today, billEarlierDays })) journal.charge(invoice);
     });
+    if (depositCents && depositPaidBy)
+      await enterOutsidePayment(work, context, posted, depositInHand(lease, depositPaidBy, today));
     if (contact) await issueInvite(work, context, lease, { id: inviteId, contact });
-    return lease;
   });
 
-  if (depositCents && depositPaidBy) await recordDeposit(context, created, depositPaidBy);
   return { leaseId: id, ...(contact && (await outcomeOfInvite(context, inviteId))) };
 }

@@ -38,9 +38,13 @@ test('a deposit is held apart from rent, and settled once with a notice and a st
 
   expect(await lease()).toMatchObject({ depositHeldCents: 0, balanceCents: 0, creditCents: 0 });
   expect(await collected()).toBe(180000);
-  expect(await noticesOf(world, tenant, 'deposit_settled')).toEqual([expect.stringContaining('returning $1,700.00')]);
+  expect(await noticesOf(world, tenant, 'deposit_settled')).toEqual([
+    expect.stringContaining('returning $1,700.00'),
+  ]);
   expect(await printed()).toEqual([
-    expect.stringContaining('Deposit held $2,000.00 Window <kitchen> & sill −$300.00 Returned to the tenant $1,700.00'),
+    expect.stringContaining(
+      'Deposit held $2,000.00 Window <kitchen> & sill −$300.00 Returned to the tenant $1,700.00',
+    ),
   ]);
 });
 

@@ -35,7 +35,11 @@ test('a lease that is kept without the app is billed as usual, and its tenant ca
   expect(await world.list('invites', { leaseId })).toEqual([]);
 
   const tenant = await world.signUp({ role: 'tenant', displayName: 'Maya Okafor' });
-  const { inviteCode } = await landlord.call('invites.add', { id: randomUUID(), leaseId, contact: tenant.email });
+  const { inviteCode } = await landlord.call('invites.add', {
+    id: randomUUID(),
+    leaseId,
+    contact: tenant.email,
+  });
   await tenant.call('invites.accept', { code: inviteCode });
   expect(await world.read(`leases/${leaseId}`)).toMatchObject({ tenantId: tenant.uid, balanceCents: 450000 });
 });
@@ -91,7 +95,10 @@ test('a month that is voided takes its proration with it, and brings it back whe
 });
 
 test('cancelling leaves nothing owed either way, whatever was prorated', async () => {
-  const { change, lease } = await rentingFrom('2027-05-25', { startDate: '2027-06-01', depositCents: 100000 });
+  const { change, lease } = await rentingFrom('2027-05-25', {
+    startDate: '2027-06-01',
+    depositCents: 100000,
+  });
   await change('end', { endDate: '2027-06-10', prorateLastMonth: true });
   await change('extend', { endDate: '2027-06-15' });
   await change('cancel');

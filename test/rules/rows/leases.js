@@ -4,6 +4,11 @@ import { ANYONE, SIGNED_IN } from '../support/actors.js';
 
 const contact = 'new-tenant@example.com';
 
+const lateFee = { kind: 'flat', graceDays: 0, amountCents: 5000 };
+
+const secondLease = async ({ world, property, vacantUnitId: unitId, tenant }, terms) =>
+  (await givenLease(world, { property, unitId, tenant, ...terms })).leaseId;
+
 const forItsLandlord = (input) => ({ allow: ['landlord'], input });
 
 async function pendingInvite({ world, property, vacantUnitId }) {
@@ -28,13 +33,25 @@ export default {
   'leases.changeRent': forItsLandlord(({ leaseId }) => ({ leaseId, rentCents: 100, from: '2027-03-01' })),
   'leases.end': forItsLandlord(({ leaseId }) => ({ leaseId, endDate: '2027-01-31' })),
   'leases.extend': forItsLandlord(({ formerLeaseId }) => ({ leaseId: formerLeaseId, endDate: '2027-01-10' })),
-  'leases.cancel': forItsLandlord(async ({ world, property, vacantUnitId: unitId, tenant }) => ({
-    leaseId: (await givenLease(world, { property, unitId, tenant, startDate: '2027-03-01' })).leaseId,
+  'leases.cancel': forItsLandlord(async (scene) => ({
+    leaseId: await secondLease(scene, { startDate: '2027-03-01' }),
   })),
   'leases.voidInvoice': forItsLandlord(({ leaseId }) => ({
     leaseId,
     invoiceId: `${leaseId}_2027-02`,
     reason: 'First month free',
+  })),
+  'leases.setLateFee': forItsLandlord(({ leaseId }) => ({ leaseId, lateFee })),
+  'leases.waiveLateFee': forItsLandlord(async (scene) => {
+    const leaseId = await secondLease(scene, { dueDay: 15, lateFee });
+    await scene.world.travelTo('2027-01-16T15:00:00Z');
+    return { leaseId, invoiceId: `${leaseId}_2027-01_late` };
+  }),
+  'leases.settleDeposit': forItsLandlord(async (scene) => ({
+    id: randomUUID(),
+    leaseId: await secondLease(scene, { endDate: '2027-01-15', depositCents: 200000, depositPaidBy: 'cash' }),
+    deductions: [],
+    returnedCents: 50000,
   })),
 
   'invites.preview': { allow: ANYONE, input: codeInHand },

@@ -72,7 +72,18 @@ function NewLeaseForm({ property, unit }) {
         {outlook?.lastMonth && <LastMonthField form={form} lastMonth={outlook.lastMonth} />}
         <MoreTerms form={form} chosen={chosen} />
       </RowCard>
-      {inviting && <ContactField form={form} />}
+      {inviting ? (
+        <ContactField form={form} />
+      ) : (
+        <FormField
+          form={form}
+          name="tenantName"
+          label="Tenant’s name"
+          hint="For invoices, receipts and statements."
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      )}
       <RowCard>
         <SwitchRow
           title="My tenant won’t use the app"

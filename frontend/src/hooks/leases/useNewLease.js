@@ -51,7 +51,7 @@ function useInviteLater(form, { contact }) {
   function onChange(later) {
     if (later) typed.current = contact;
     form.setValue('contact', later ? null : typed.current, { shouldDirty: true });
-    form.clearErrors('contact');
+    form.clearErrors(['contact', 'tenantName']);
   }
   return { value: contact === null, onChange };
 }
@@ -83,6 +83,7 @@ export function useNewLeaseForm({ property, unit }) {
       lateFee: lateFeeValues(null),
       openingBalanceCents: '',
       contact: '',
+      tenantName: '',
       pdf: null,
     },
     async onSubmit(input) {

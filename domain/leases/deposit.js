@@ -22,6 +22,7 @@ export function obstacleToSettling(lease, today) {
   if (!awaitsSettlement(lease, today)) return 'A deposit is settled on or after the lease’s last day.';
   if (lease.inFlightCents > 0)
     return `${formatMoney(lease.inFlightCents)} is still on its way. Settle once it has cleared.`;
+  if (lease.refundsUnderWay > 0) return 'A refund is under way. Settle once it has gone through.';
   return null;
 }
 

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { givenAutopay } from '../../../dev/scenarios/autopay.js';
 import { givenLease } from '../../../dev/scenarios/leases.js';
+import { givenRoommate } from '../../../dev/scenarios/roommates.js';
 import { openWorld } from '../../support/openWorld.js';
 import { rentingFrom } from './renting.js';
 import { invoicesOf, morningOf, noticesOf, skipTo } from './support.js';
@@ -35,12 +35,7 @@ test('a lease that is kept without the app is billed as usual, and its tenant ca
   expect(await world.list('invites', { leaseId })).toEqual([]);
 
   const tenant = await world.signUp({ role: 'tenant', displayName: 'Maya Okafor' });
-  const { inviteCode } = await landlord.call('invites.add', {
-    id: randomUUID(),
-    leaseId,
-    contact: tenant.email,
-  });
-  await tenant.call('invites.accept', { code: inviteCode });
+  await givenRoommate(world, { landlord, leaseId, roommate: tenant });
   expect(await world.read(`leases/${leaseId}`)).toMatchObject({ tenantId: tenant.uid, balanceCents: 450000 });
 });
 

@@ -1,4 +1,5 @@
 import { oldestUncovered } from '@doorsill/domain/ledger/invoices.js';
+import { isPaused } from '@doorsill/domain/payments/rule.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Loaded, RowCard, Screen, Section } from '../../../src/components';
@@ -8,6 +9,7 @@ import { useLease } from '../../../src/hooks/useLease';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { useUid } from '../../../src/hooks/useSession';
 import { LeaseDocuments } from '../documents/LeaseDocuments';
+import { PaymentRuleNotice } from '../payments/PaymentRuleNotice';
 import { LeaseBalance } from './LeaseBalance';
 import { LeaseDeposit } from './LeaseDeposit';
 import { LeasePeople } from './LeasePeople';
@@ -65,7 +67,7 @@ function PayButton({ lease }) {
 
 function mainAction(lease, uid) {
   if (lease.landlordId === uid) return !lease.cancelledAt && <ManageButton lease={lease} />;
-  return oldestUncovered(lease) && <PayButton lease={lease} />;
+  return oldestUncovered(lease) && !isPaused(lease) && <PayButton lease={lease} />;
 }
 
 export function LeaseScreen({ route }) {
@@ -78,6 +80,7 @@ export function LeaseScreen({ route }) {
         {() => (
           <>
             <LeaseBalance lease={lease} />
+            <PaymentRuleNotice lease={lease} />
             <LeasePeople lease={lease} />
             <LeaseDeposit lease={lease} />
             <LeaseTerms lease={lease} />

@@ -2,7 +2,6 @@ import { awaitsSettlement } from '@doorsill/domain/leases/deposit.js';
 import { rentChangeDates } from '@doorsill/domain/leases/rentChange.js';
 import { canCancel } from '@doorsill/domain/leases/term.js';
 import { untouchedInvoices } from '@doorsill/domain/leases/voiding.js';
-import { LIMITS } from '@doorsill/domain/limits.js';
 import { useNavigation } from '@react-navigation/native';
 import { choose, confirm } from '../../context/dialogs';
 import { cancelLease } from '../../stores/leases/commands';
@@ -50,11 +49,6 @@ const ACTIONS = [
     look: { label: 'Waive a late fee', detail: 'Paid or not', icon: 'heart-outline' },
     when: (lease) => lease.hadLateFee,
     screen: 'WaiveLateFee',
-  },
-  {
-    look: { label: 'Invite a tenant', detail: 'Roommates share one balance', icon: 'person-add-outline' },
-    when: (lease) => isActive(lease) && lease.tenantIds.length < LIMITS.tenantsPerLease,
-    screen: 'InviteTenant',
   },
   {
     look: { label: 'Change the rent', detail: 'From a coming due date', icon: 'trending-up-outline' },

@@ -1,6 +1,6 @@
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { useNavigation } from '@react-navigation/native';
-import { Fact } from '../../../src/components';
+import { EmptyState, Fact, Screen } from '../../../src/components';
 import { AmountField, FormField } from '../../../src/components/form';
 import { FormScreen } from '../../../src/components/form/FormScreen';
 import { useRefundForm } from '../../../src/hooks/ledger/useRefundForm';
@@ -25,10 +25,24 @@ const BY_HAND = {
   note: 'Doorsill sends no money for a payment that you recorded. Pay it back yourself.',
 };
 
+function whyClosed({ pendingRefund, refundedCents }) {
+  if (pendingRefund) return `A refund of ${formatMoney(pendingRefund.amountCents)} is under way`;
+  return refundedCents > 0 ? `${formatMoney(refundedCents)} has been refunded` : 'There is nothing to refund';
+}
+
 function RefundForm({ bar, entryId, payment, lease }) {
   const navigation = useNavigation();
   const showPayment = () => navigation.popTo('LedgerEntry', { entryId });
-  const { form, amountCents, restCents, owedAgain } = useRefundForm(lease, payment, showPayment);
+  const { form, amountCents, restCents, owedAgain, isClosed } = useRefundForm(lease, payment, showPayment);
+  if (isClosed) {
+    const action = { label: 'See the payment', kind: 'brand', onPress: showPayment };
+    return (
+      <Screen {...bar}>
+        <EmptyState icon="arrow-undo-outline" title={whyClosed(payment)} action={action} />
+      </Screen>
+    );
+  }
+
   const { verb, note } = payment.recorded ? BY_HAND : THROUGH_DOORSILL;
   const fromCreditCents = amountCents - restCents;
   const isDecided = amountCents !== null && (restCents === 0 || owedAgain !== null);

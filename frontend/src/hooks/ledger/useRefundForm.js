@@ -1,6 +1,7 @@
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { beyondCreditCents, checkRefund } from '@doorsill/domain/payments/refunds.js';
 import { refundForm } from '@doorsill/domain/schemas/ledger.js';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { confirm } from '../../context/dialogs';
 import { toast } from '../../context/toast';
@@ -14,11 +15,17 @@ const questionFor = ({ recorded }, amount) => ({
   destructive: true,
 });
 
-/** `amountCents` is known while it can be refunded, and `restCents` is the part of it that credit does not cover. */
+/**
+ * `amountCents` is known while it can be refunded, and `restCents` is the part of it that credit does not cover.
+ * The form `isClosed` once any refund overtakes it, also its own whose reply was lost.
+ */
 export function useRefundForm(lease, payment, onDone) {
   const { refundableCents, refundedCents } = payment;
   const send = useCreatingCall('ledger.refund');
+  const [seenCents] = useState(refundedCents);
+  const isOpen = refundedCents === seenCents && refundableCents > 0 && !payment.pendingRefund;
   const form = useCheckedForm({
+    askBeforeLeaving: isOpen,
     schema: refundForm,
     defaultValues: {
       leaseId: lease.id,
@@ -41,5 +48,5 @@ export function useRefundForm(lease, payment, onDone) {
   const typedCents = refundForm.safeParse(values).data?.amountCents;
   const amountCents = typedCents <= refundableCents ? typedCents : null;
   const restCents = beyondCreditCents(lease, amountCents ?? refundableCents);
-  return { form, amountCents, restCents, owedAgain: values.owedAgain };
+  return { form, amountCents, restCents, owedAgain: values.owedAgain, isClosed: !isOpen && !form.busy };
 }

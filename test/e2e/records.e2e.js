@@ -5,17 +5,16 @@ import { expect, shown, test } from '../support/browser.js';
 import { button, field, tap } from '../support/controls.js';
 import { downloadFrom } from '../support/documents.js';
 import { exportStatement, pick } from '../support/landlord.js';
-import { fillDate, manage } from '../support/leaseScreens.js';
+import { fillDate, manage, skipTo } from '../support/leaseScreens.js';
 import { pdfPages } from '../support/pdfText.js';
 
 test('a back-dated check, a charge, a refund whose reply is lost, and a reversal', async ({
   world,
   openApp,
 }) => {
-  await world.services.clock.runFrom('2027-01-01T15:00:00Z');
+  await skipTo(world, '2027-01-01');
   const { landlord, tenant, leaseId } = await givenLease(world);
-  await world.services.clock.runFrom('2027-02-10T15:00:00Z');
-  await world.passTime();
+  await skipTo(world, '2027-02-10');
   const [rosa, maya] = await Promise.all([openApp(landlord), openApp(tenant)]);
   const expectBalance = (amount) => expect(maya.getByTestId('balance')).toHaveText(amount);
 

@@ -4,7 +4,7 @@ import { addCharge, addCredit } from '../../dev/scenarios/records.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
 import { field, tap } from '../support/controls.js';
 import { pick } from '../support/landlord.js';
-import { fillDate } from '../support/leaseScreens.js';
+import { fillDate, skipTo } from '../support/leaseScreens.js';
 import { capture } from './capture.js';
 
 const LONG_LABEL = 'Replacement of the storm-damaged conservatory roof and its gutters, second part.';
@@ -17,10 +17,9 @@ async function captureAt(page, text, name) {
 
 /** On February 10, a deposit and two months of rent are open. */
 async function twoMonthsIn(world) {
-  await world.services.clock.runFrom('2027-01-01T15:00:00Z');
+  await skipTo(world, '2027-01-01');
   const rental = await givenLease(world, { depositCents: 100000 });
-  await world.services.clock.runFrom('2027-02-10T15:00:00Z');
-  await world.passTime();
+  await skipTo(world, '2027-02-10');
   return { ...rental, methodId: await givenMethod(world, rental.tenant, 'bank') };
 }
 

@@ -8,6 +8,7 @@ import { expect, test } from 'vitest';
 import { givenLease } from '../../../dev/scenarios/leases.js';
 import { settlePayment } from '../../../dev/scenarios/payments.js';
 import { recordPayment, refundByLandlord, reversePayment } from '../../../dev/scenarios/records.js';
+import { givenRoommate } from '../../../dev/scenarios/roommates.js';
 import { openWorld } from '../../support/openWorld.js';
 import { paperPages } from '../../support/pdfText.js';
 import { at, autopaying } from '../autopay/autopaying.js';
@@ -85,10 +86,20 @@ test('a check dated Jan 3 and recorded in June counts in January, which is marke
 
 test('a lease with no tenant account takes a check, and nobody is told', async () => {
   const world = openWorld();
-  const rental = await givenLease(world, { accepted: false });
+  const rental = await givenLease(world, { contact: null, tenantName: 'Walter Finch' });
   await record(rental);
   expect((await world.read(`leases/${rental.leaseId}`)).balanceCents).toBe(0);
   expect(await world.list('notices', { topic: 'payments' })).toEqual([]);
+  expect((await statementOf(rental.landlord, '2027')).lines).toMatchObject([{ tenantName: 'Walter Finch' }]);
+});
+
+test('among roommates the payer has to be named, and gets the receipt', async () => {
+  const rental = await renting();
+  const noor = await givenRoommate(rental.world, rental);
+  await expect(record(rental)).rejects.toMatchObject(refusedAt('payerId'));
+  const paymentId = await record(rental, { payerId: noor.uid });
+  expect((await rental.payment(paymentId)).tenantId).toBe(noor.uid);
+  expect((await statementOf(rental.landlord, '2027')).lines).toMatchObject([{ tenantName: 'Noor Haddad' }]);
 });
 
 test('a wrong date or payer is refused at its field', async () => {

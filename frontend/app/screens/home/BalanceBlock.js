@@ -1,6 +1,7 @@
 import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { upcomingRent } from '@doorsill/domain/leases/rentSchedule.js';
 import { isRemainder, oldestUncovered } from '@doorsill/domain/ledger/invoices.js';
+import { isPaused } from '@doorsill/domain/payments/rule.js';
 import { counted } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -54,7 +55,7 @@ export function BalanceBlock({ lease }) {
           cents={creditCents}
         />
       )}
-      {(owes || hasRentAhead) && (
+      {(owes || hasRentAhead) && !isPaused(lease) && (
         <Button
           label={owes ? 'Pay now' : 'Pay ahead'}
           disabled={!online}

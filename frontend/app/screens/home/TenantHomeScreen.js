@@ -6,6 +6,7 @@ import { EmptyState, Loaded, Row, RowCard, Screen } from '../../../src/component
 import { useCurrentLease } from '../../../src/hooks/useLease';
 import { AutopayRow } from '../autopay/AutopayRow';
 import { PushPrompt } from '../notices/PushPrompt';
+import { PaymentRuleNotice } from '../payments/PaymentRuleNotice';
 import { UnconfirmedPayment } from '../payments/UnconfirmedPayment';
 import { BalanceBlock } from './BalanceBlock';
 import { OpenCharges } from './OpenCharges';
@@ -33,6 +34,7 @@ function LeaseOverview({ lease }) {
     <>
       <UnconfirmedPayment lease={lease} />
       <BalanceBlock lease={lease} />
+      <PaymentRuleNotice lease={lease} />
       <PushPrompt hasLease />
       <RowCard>
         {(lease.status === 'active' || lease.balanceCents > 0) && <AutopayRow lease={lease} />}

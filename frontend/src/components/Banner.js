@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, tintOf } from '../config/theme';
 import { usePalette } from '../context/theme';
+import { useSpoken } from '../hooks/useSpoken';
 import { LinkButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ export const TONE_ICONS = {
 /** A tinted note: a bold `title`, then `message`. `link` holds a `LinkButton`'s props. Without words it is absent. */
 export function Banner({ tone = 'brand', icon = TONE_ICONS[tone], title, message, link }) {
   const backgroundColor = tintOf(usePalette(), tone);
+  useSpoken(tone === 'bad' && [title, message].filter(Boolean).join(' '));
   if (!title && !message) return null;
   return (
     <View

@@ -1,18 +1,11 @@
 import { useEffect, useRef } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '../config/theme';
 import { makeStyles, OnNavy } from '../context/theme';
+import { useCloseWithScreen } from '../hooks/useCloseWithScreen';
 import { useEntrance } from '../hooks/useEntrance';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -21,10 +14,7 @@ function Panel({ centred, onClose, children }) {
   const insets = useSafeAreaInsets();
   const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [32, 0] });
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.scrim, centred && styles.centred, { paddingTop: insets.top + 24 }]}
-    >
+    <AboveKeyboard style={[styles.scrim, centred && styles.centred, { paddingTop: insets.top + 24 }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         style={[styles.panel, centred ? styles.dialog : styles.sheet, { transform: [{ translateY }] }]}
@@ -40,12 +30,13 @@ function Panel({ centred, onClose, children }) {
           <OnNavy value={false}>{children}</OnNavy>
         </ScrollView>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 /** `onClose` asks for it to be hidden. `onGone` follows when it is: iOS can present nothing else before then. */
 export function Overlay({ visible, label, onClose, onGone, ...panel }) {
+  useCloseWithScreen(visible, onClose);
   const wasVisible = useRef(visible);
   useEffect(() => {
     if (wasVisible.current && !visible && Platform.OS !== 'ios') onGone?.();

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../config/theme';
 import { makeStyles } from '../context/theme';
 import { useOnline } from '../hooks/useOnline';
+import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineNotice } from './shell/OfflineNotice';
 import { BackBar, TabTopBar } from './shell/TopBar';
 
@@ -15,13 +16,13 @@ export function ScreenFrame({ tab, footer, children, ...bar }) {
   const { bottom } = useSafeAreaInsets();
   const inset = tab ? 0 : bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-inset} style={styles.frame}>
+    <AboveKeyboard keyboardVerticalOffset={-inset} style={styles.frame}>
       {tab ? <TabTopBar {...bar} /> : <BackBar {...bar} />}
       {children}
       {footer && (
         <View style={[styles.footer, { paddingBottom: tab ? 28 : inset + SPACE.gap }]}>{footer}</View>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -2,18 +2,20 @@ import { Children } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SIZE, SPACE, TYPE } from '../../config/theme';
 import { makeStyles } from '../../context/theme';
+import { useSpoken } from '../../hooks/useSpoken';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /** A field's label above it, and its error or hint beneath. */
 export function FieldFrame({ label, error, hint, children }) {
   const styles = useFieldStyles();
+  useSpoken(error);
   return (
     <View style={styles.field}>
       {Boolean(label) && (
-        <Text variant="label" aria-hidden>
-          {label}
-        </Text>
+        <View aria-hidden>
+          <Text variant="label">{label}</Text>
+        </View>
       )}
       {children}
       {error ? (

@@ -36,6 +36,8 @@ export function TextField({
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.soft}
           maxFontSizeMultiplier={large ? 1.3 : undefined}
+          // A long field grows instead, so that iOS scrolls the page to keep its cursor above the keyboard.
+          scrollEnabled={input.multiline ? false : undefined}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={blur}

@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { addAppLinks } from './appLinks.js';
 import { bundleFunctions } from './bundleFunctions.js';
 import { exportApp } from './exportApp.js';
 import { fromRoot } from './paths.js';
@@ -19,4 +20,5 @@ export default async function build() {
   });
   for (const platform of ['android', 'ios', 'web'])
     await exportApp({ platform, folder: fromRoot('dist', platform) });
+  await addAppLinks(fromRoot('dist/web'));
 }

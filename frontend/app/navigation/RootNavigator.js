@@ -1,14 +1,13 @@
 import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { SETTINGS } from '../../src/config/settings';
 import { usePalette } from '../../src/context/theme';
 import { useDestination } from '../../src/hooks/useDestination';
 import { useSessionPhase, useUid } from '../../src/hooks/useSession';
 import { LaterBackgroundWork, LaterScreen } from './laterScreens';
+import { linkingIn } from './linking';
 import { ROUTES, routesFor } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { TAB_ICONS } from './tabs';
@@ -19,23 +18,8 @@ if (Platform.OS === 'web') enableScreens();
 const Stack = createNativeStackNavigator();
 const container = createNavigationContainerRef();
 
-const TAB_PATHS = Object.fromEntries(
-  Object.keys(TAB_ICONS).map((name) => [name, name === 'Home' ? '' : name.toLowerCase()]),
-);
-
-const LINKING = {
-  prefixes: [createURL('/'), SETTINGS.appUrl].filter(Boolean),
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: { screens: TAB_PATHS },
-      ...Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
-    },
-  },
-};
-
 function open({ screen, params }) {
-  if (screen in TAB_PATHS) container.navigate('Tabs', { screen, params }, { pop: true });
+  if (screen in TAB_ICONS) container.navigate('Tabs', { screen, params }, { pop: true });
   else if (screen in ROUTES) container.navigate(screen, params);
 }
 
@@ -43,6 +27,7 @@ export function RootNavigator() {
   const phase = useSessionPhase();
   const uid = useUid();
   const palette = usePalette();
+  const linking = useMemo(() => linkingIn(phase), [phase]);
   const [hasTabs, setHasTabs] = useState(false);
   const noteState = () => setHasTabs(container.getRootState().routes[0].name === 'Tabs');
   const theme = {
@@ -56,7 +41,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       ref={container}
-      linking={LINKING}
+      linking={linking}
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={noteState}

@@ -19,11 +19,13 @@ jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({
   createURL: (path) => `doorsill:/${path}`,
+  getLinkingURL: jest.fn(() => null),
   openSettings: jest.fn(),
   openURL: jest.fn(),
 }));
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
+  // It gives no answer of its own, which would undo a change that a test has reported to the listener.
+  getNetworkStateAsync: jest.fn(() => new Promise(() => {})),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
 jest.mock('../../../frontend/src/services/firebase', () => ({

@@ -1,5 +1,5 @@
 export default {
   Inbox: { path: 'inbox' },
   NotificationSettings: { path: 'notifications' },
-  Notice: { path: 'notice/:noticeId', phases: ['signedOut', 'secondFactor', 'noProfile', 'signedIn'] },
+  Notice: { path: 'notice/:noticeId' },
 };

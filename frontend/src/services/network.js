@@ -1,9 +1,29 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
 
-/** Reports whether the device has a link, now and at each change. */
+const HANDOVER_MS = 1500;
+
+/**
+ * Reports whether the device has a link, now and at each change. Android can say "none" in mid-change from Wi-Fi
+ * to mobile data, or while the app is in the background, and not correct itself. So both get a second look.
+ */
 export function watchLink(listener) {
+  let secondLook;
   const report = ({ isConnected }) => listener(isConnected !== false);
-  getNetworkStateAsync().then(report);
-  const subscription = addNetworkStateListener(report);
-  return () => subscription.remove();
+  const look = () => getNetworkStateAsync().then(report);
+
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => state === 'active' && look()),
+    addNetworkStateListener((state) => {
+      report(state);
+      clearTimeout(secondLook);
+      if (!state.isConnected) secondLook = setTimeout(look, HANDOVER_MS);
+    }),
+  ];
+  look();
+
+  return () => {
+    clearTimeout(secondLook);
+    subscriptions.forEach((subscription) => subscription.remove());
+  };
 }

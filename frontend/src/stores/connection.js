@@ -40,7 +40,8 @@ export const onBackOnline = (listener) =>
 
 export const watchConnection = () =>
   watchLink((linked) => {
-    const regained = linked && !connectionStore.getState().linked;
+    // On a phone Firestore hears of neither a new link nor a return to the app, and can wait a minute to retry.
+    const regained = linked && (!connectionStore.getState().linked || silence !== null);
     change({ linked });
     if (regained)
       loadFirebase().then(

@@ -1,5 +1,6 @@
 import { dateAt } from '../calendar/format.js';
 import { daysLate, needsPayment, uncoveredCents } from '../ledger/invoices.js';
+import { stillHere } from '../messages/people.js';
 import { sumOf } from '../money/arithmetic.js';
 import { counted } from '../words.js';
 
@@ -33,6 +34,12 @@ export function reminderObstacle(lease, today) {
     return {
       reason: 'no_tenant',
       message: 'No tenant has joined this lease yet. Resend the invite instead.',
+    };
+  }
+  if (stillHere(lease, lease.tenantIds).length === 0) {
+    return {
+      reason: 'no_tenant',
+      message: 'Your tenant has deleted their account, so no reminder can reach them.',
     };
   }
   if (!arrearsOf(lease, today)) {

@@ -217,3 +217,24 @@ test('a double tap sends one message, and a refused one says why and can be retr
     },
   ]);
 });
+
+test('a conversation closes when the other side has deleted their account', async () => {
+  const lease = { ...records['leases/lease'], departedIds: ['maya'] };
+  await launchApp({ uid: 'rosa', records: { ...records, 'leases/lease': lease } });
+  await openScreen('Thread', { leaseId: 'lease' });
+
+  expect(await screen.findByText('Maya Okafor left Doorsill and won’t see new messages.')).toBeOnTheScreen();
+  expect(screen.getByText('Welcome!')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('a sheet closes when a link opens another screen', async () => {
+  await launchApp({ uid: 'rosa', records });
+  await openScreen('Request', { requestId: 'tap' });
+  await press('Update status');
+  expect(screen.getByText('Mark acknowledged')).toBeOnTheScreen();
+
+  await openScreen('Inbox');
+
+  expect(screen.queryByText('Mark acknowledged', { includeHiddenElements: true })).toBeNull();
+});

@@ -1,4 +1,4 @@
-import { nameOf, roleOf } from '@doorsill/domain/messages/people.js';
+import { nameOf, roleOf, stillHere } from '@doorsill/domain/messages/people.js';
 import { summarize, SUMMARY_DEPTH } from '@doorsill/domain/messages/summary.js';
 import { atomically } from '../../services/atomic.js';
 import { recordNotice } from '../../services/notices/recordNotice.js';
@@ -18,7 +18,7 @@ export const summarizeThread = (context, { params: { leaseId } }) =>
 
     const { summary, notices } = summarize({
       thread,
-      memberIds: lease.memberIds,
+      memberIds: stillHere(lease, lease.memberIds),
       latest: messages.map((message) => ({ ...message, sentAt: message.sentAt.toMillis() })),
       readAt: Object.fromEntries(markers.map(({ id, readAt }) => [id, readAt.toMillis()])),
     });

@@ -1,4 +1,5 @@
 import { dateAt } from '@doorsill/domain/calendar/format.js';
+import { stillHere } from '@doorsill/domain/messages/people.js';
 import { arrearsOf, debtOn, unpaidInvoice } from '@doorsill/domain/reminders/arrears.js';
 import { BY_HAND } from '@doorsill/domain/reminders/steps.js';
 import { nextDecentMoment, NOTHING_PLANNED, reminderDue } from '@doorsill/domain/reminders/timing.js';
@@ -13,7 +14,7 @@ async function sendScheduled(work, context, { id, invoiceId, lastStep }, lease) 
     { dueDate: invoice.dueDate, timeZone: lease.timeZone, lastStep },
     context.now,
   );
-  if (!step || lease.tenantIds.length === 0) return plan;
+  if (!step || stillHere(lease, lease.tenantIds).length === 0) return plan;
   await remindTenants(work, context, { id, step, lease, debt: debtOn([invoice]) });
   return { ...plan, lastStep: step };
 }

@@ -25,8 +25,12 @@ function inTime(sending) {
 export async function deliverNotice(context, notice) {
   const { id, userId } = notice;
   const [user, preferences] = await readRecords(context, [`users/${userId}`, `preferences/${userId}`]);
+  const record = context.db.doc(`notices/${id}`);
+  // A lease outlives a deleted account, for which nothing new may be kept.
+  if (!user) return record.delete();
+
   const isOwed = (channel) => !notice.delivery || notice.delivery[channel] === 'failed';
-  const channels = user ? channelsFor(notice, user, preferences).filter(isOwed) : [];
+  const channels = channelsFor(notice, user, preferences).filter(isOwed);
   const delivery = { ...notice.delivery };
 
   async function carry(channel) {
@@ -40,5 +44,5 @@ export async function deliverNotice(context, notice) {
   await Promise.all(channels.map(carry));
 
   const isFinished = channels.every((channel) => delivery[channel] !== 'failed');
-  await context.db.doc(`notices/${id}`).update({ delivery, ...(isFinished && { retryAt: null }) });
+  await record.update({ delivery, ...(isFinished && { retryAt: null }) });
 }

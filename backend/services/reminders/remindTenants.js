@@ -1,4 +1,5 @@
 import { dateAt } from '@doorsill/domain/calendar/format.js';
+import { stillHere } from '@doorsill/domain/messages/people.js';
 import { BY_HAND } from '@doorsill/domain/reminders/steps.js';
 import { nightfall } from '@doorsill/domain/reminders/timing.js';
 import { autopayCovering } from '../autopay/autopayCovering.js';
@@ -11,7 +12,7 @@ export async function remindTenants(work, context, reminder) {
   const { invoiceId } = debt;
   const today = dateAt(context.now, lease.timeZone);
 
-  for (const tenantId of lease.tenantIds) {
+  for (const tenantId of stillHere(lease, lease.tenantIds)) {
     const autopay = invoiceId && (await autopayCovering(context, { lease, invoiceId, tenantId }));
     recordNotice(work, context, {
       userIds: [tenantId],

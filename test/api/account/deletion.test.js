@@ -29,7 +29,10 @@ test('a tenant’s contact details, methods, tokens and login go, and the landlo
   await givenTwoFactor(world, tenant);
   await tenant.call('notices.registerDevice', { token: 'push-token-of-maya' });
   const paymentId = await givenPaid(world, tenant, way);
-  const [ledger, [{ processorMethodId }]] = await Promise.all([world.list('ledger'), world.list('paymentMethods')]);
+  const [ledger, [{ processorMethodId }]] = await Promise.all([
+    world.list('ledger'),
+    world.list('paymentMethods'),
+  ]);
 
   expect(await outcomeOf(tenant.call('account.delete', { confirmation: 'yes' }))).toBe('invalid');
   expect(await deleteAccountOf(tenant)).toEqual({ deleted: true });
@@ -47,6 +50,7 @@ test('a tenant’s contact details, methods, tokens and login go, and the landlo
 
   await failPayment(world, paymentId);
   await world.travelTo('2027-02-02T15:00:00Z', 24 * HOUR);
+  expect(await world.list('notices', { userId: tenant.uid })).toEqual([]);
   expect(await world.read(`leases/${leaseId}`)).toMatchObject({ balanceCents: 150000, inFlightCents: 0 });
   expect(await world.list('payments')).toHaveLength(1);
 });

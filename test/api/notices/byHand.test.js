@@ -73,3 +73,14 @@ test('a lease that nobody has joined has nobody to remind', async () => {
   const { remind } = await rentAt('02-03T15:00', { accepted: false });
   await expect(remind()).rejects.toMatchObject({ reason: 'no_tenant' });
 });
+
+test('a tenant who deleted their account is not reminded, and the landlord is not told that they were', async () => {
+  const { world, tenant, landlord, leaseId, remind } = await rentAt('01-20T14:00');
+  await tenant.call('account.delete', { confirmation: 'DELETE' });
+
+  await sweepAt(world, '02-01T14:00', '02-02T14:00');
+
+  await expect(remind()).rejects.toThrow('has deleted their account');
+  expect(await landlord.call('notices.remindersSent', { leaseId })).toMatchObject([{ step: 'late_alert' }]);
+  expect(await remindersTo(world, tenant)).toEqual([]);
+});

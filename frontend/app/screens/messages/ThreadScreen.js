@@ -1,8 +1,8 @@
-import { otherSideOf } from '@doorsill/domain/messages/people.js';
+import { isDeserted, nameOf, otherSideOf } from '@doorsill/domain/messages/people.js';
 import { placeOf, unitName } from '@doorsill/domain/words.js';
 import { useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, Loaded, ScreenFrame, Text } from '../../../src/components';
+import { Banner, Button, EmptyState, Loaded, ScreenFrame, Text } from '../../../src/components';
 import { PhotoViewer } from '../../../src/components/photos/PhotoViewer';
 import { OfflineNotice } from '../../../src/components/shell/OfflineNotice';
 import { SPACE } from '../../../src/config/theme';
@@ -28,11 +28,18 @@ function titlesFor(lease, uid) {
 }
 
 function NoMessages({ lease }) {
-  const message =
+  const deserted = isDeserted(lease, useUid());
+  const advice =
     lease.tenantIds.length > 0
       ? 'Write the first one below. Only names show here, never a phone number or an email address.'
       : 'What you write below will be here when your tenant accepts the invite.';
-  return <EmptyState icon="chatbubbles-outline" title="No messages yet" message={message} />;
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title="No messages yet"
+      message={deserted ? 'This conversation is closed.' : advice}
+    />
+  );
 }
 
 /** What stands above the oldest message in hand. */
@@ -44,6 +51,17 @@ function Earlier({ stored: { hasMore, error, loadMore, retry }, online }) {
     <Text variant="caption" center>
       Connect to see earlier messages.
     </Text>
+  );
+}
+
+function Reply({ lease, onSend }) {
+  const deserted = isDeserted(lease, useUid());
+  const departed = (lease.departedIds ?? []).map((id) => nameOf(lease, id)).join(' and ');
+  return (
+    <>
+      <Banner tone="soft" message={departed && `${departed} left Doorsill and won’t see new messages.`} />
+      {!deserted && <Composer leaseId={lease.id} onSend={onSend} />}
+    </>
   );
 }
 
@@ -60,7 +78,7 @@ function Conversation({ leaseId }) {
   return (
     <ScreenFrame
       {...titlesFor(lease, useUid())}
-      footer={lease && <Composer leaseId={leaseId} onSend={showNewest} />}
+      footer={lease && <Reply lease={lease} onSend={showNewest} />}
     >
       {!online && (
         <View style={styles.notice}>

@@ -4,6 +4,7 @@ import { sendCode, spendCode } from '../../services/account/codes.js';
 import { issueToken } from '../../services/account/logins.js';
 import { announceChange } from '../../services/account/messages.js';
 import { proveSecondFactor, setTwoFactor } from '../../services/account/secondFactor.js';
+import { removeDevices } from '../../services/notices/devices.js';
 
 /** While two-factor is on, the code goes where its codes go, whichever channel is asked for. */
 export function sendTwoFactorCode(context, { channel, resend }) {
@@ -19,6 +20,7 @@ export async function turnOnTwoFactor(context, { code }) {
   const { uid, user } = context;
   const { channel } = await spendCode(context, { purpose: 'twoFactor', subject: uid, code });
   const { twoFactorKey, recoveryCodes } = await setTwoFactor(context, channel);
+  await removeDevices(context, uid);
   const change = user.twoFactorEnabled ? 'recovery codes were replaced' : 'two-factor sign-in was turned on';
   await announceChange(context, user, `Your Doorsill ${change}`);
   return { recoveryCodes, token: await issueToken(context, { id: uid, twoFactorKey }) };

@@ -2,6 +2,7 @@ import { Refusal } from '@doorsill/domain/refusal.js';
 import { sendCode, spendCode } from '../../services/account/codes.js';
 import { accountAt, loginFields } from '../../services/account/logins.js';
 import { announceChange } from '../../services/account/messages.js';
+import { removeDevices } from '../../services/notices/devices.js';
 
 const linkEnded = () => new Refusal('link_ended', 'This link has expired or has been used.');
 
@@ -28,6 +29,7 @@ export async function resetPassword(context, { uid, secret, password }) {
   if (login?.uid !== uid) throw linkEnded();
 
   await auth.updateUser(uid, { ...loginFields(to), password });
+  await removeDevices(context, uid);
   if (user) {
     await db.doc(`users/${uid}`).update({ hasPassword: true });
     await announceChange(context, user, 'Your Doorsill password was changed');

@@ -12,5 +12,5 @@ export const tokensOf = async (context, userId) =>
 export const dropTokens = ({ db }, tokens) =>
   Promise.all(tokens.map((token) => db.doc(devicePath(token)).delete()));
 
-/** Stops every push to a user, as when their account is deleted. */
+/** Stops every push to a user, as when their sessions are ended. A device that is still let in registers again. */
 export const removeDevices = async (context, userId) => dropTokens(context, await tokensOf(context, userId));

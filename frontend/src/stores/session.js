@@ -16,6 +16,9 @@ const REATTACH_MS = 5000;
 /** `phase` is `starting`, `signedOut`, `secondFactor`, `noProfile` or `signedIn`. */
 export const sessionStore = create(() => ({ phase: 'starting', uid: null }));
 
+/** Counts the changes that this device has made to its login. */
+export const loginChangesStore = create(() => ({ count: 0 }));
+
 let loginUid = null;
 let profileSource = null;
 let holds = 0;
@@ -84,16 +87,23 @@ export async function changeLogin(task) {
   holds += 1;
   followLogin();
   try {
-    return await task((await loadFirebase()).login);
+    const result = await task((await loadFirebase()).login);
+    if (loginUid) loginChangesStore.setState(({ count }) => ({ count: count + 1 }));
+    return result;
   } finally {
     holds -= 1;
     followLogin();
   }
 }
 
-export const signOut = () =>
+const endLogin = (tidy) =>
   changeLogin(async (login) => {
     await login.signOut();
     loginUid = null;
-    await leaveFor('signedOut', null, eraseAccountData);
+    await leaveFor('signedOut', null, tidy);
   });
+
+export const signOut = () => endLogin(eraseAccountData);
+
+/** Nobody has been warned of unsent work at this point, so it goes on waiting for its owner. */
+export const cancelSignIn = () => endLogin(dropServerCopies);

@@ -57,3 +57,14 @@ test('no link goes to an email that was put on the login behind our back', async
 
   expect((await messagesTo(world, email))[0].text).toContain('no account uses this address');
 });
+
+test('a reset stops the pushes to whoever had the old password', async () => {
+  const world = openWorld();
+  const { email, call } = await world.signUp(MAYA);
+  await call('notices.registerDevice', { token: 'phone-of-a-stranger' });
+
+  await askForReset(world, email);
+  await followLink(world, email);
+
+  expect(await world.list('devices')).toEqual([]);
+});

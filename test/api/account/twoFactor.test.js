@@ -23,12 +23,14 @@ test('turning it off takes a code sent for that purpose, and tells the owner', a
   expect(await outcomeOf(check({ recoveryCode: recoveryCodes[0] }))).toBe('invalid');
 });
 
-test('renewing it shuts out the earlier token and recovery codes', async () => {
+test('renewing it shuts out the earlier token, its pushes and the recovery codes', async () => {
   const { world, maya, recoveryCodes, check } = await givenGuardedAccount();
   const onLostPhone = world.callAs({ ...maya.token });
+  await onLostPhone('notices.registerDevice', { token: 'lost-phone' });
 
   await givenTwoFactor(world, maya);
 
+  expect(await world.list('devices')).toEqual([]);
   expect(await outcomeOf(onLostPhone('account.reviewDeletion'))).toBe('second_factor');
   expect(await outcomeOf(maya.call('account.reviewDeletion'))).toBe('allowed');
   expect(await outcomeOf(check({ recoveryCode: recoveryCodes[0] }))).toBe('invalid');

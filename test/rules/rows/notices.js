@@ -5,6 +5,7 @@ const ownDevice = { allow: SIGNED_IN, input: (_scene, { uid }) => ({ token: `pho
 export default {
   'notices.registerDevice': ownDevice,
   'notices.unregisterDevice': ownDevice,
+  'notices.unregisterAllDevices': { allow: SIGNED_IN, input: () => ({}) },
   'notices.remind': {
     allow: ['landlord'],
     async input({ world, leaseId }) {

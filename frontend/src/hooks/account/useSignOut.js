@@ -1,7 +1,7 @@
 import { counted } from '@doorsill/domain/words.js';
 import { confirm } from '../../context/dialogs';
 import { leaveDevice } from '../../stores/account/signIn';
-import { signOut } from '../../stores/session';
+import { cancelSignIn } from '../../stores/session';
 import { useUnsentCount } from '../outbox/useOutbox';
 import { useTask } from '../useTask';
 
@@ -21,7 +21,7 @@ const warningAbout = (unsent) => ({
 });
 
 /** Ends a sign-in that has not got as far as the account. */
-export const useCancelSignIn = () => useTask(signOut)[0];
+export const useCancelSignIn = () => useTask(cancelSignIn)[0];
 
 /** `ask` puts the question where the app's own dialog cannot be seen. */
 export function useSignOut(ask = confirm) {

@@ -14,4 +14,6 @@ export const changePassword = ({ currentPassword, password }) =>
     } finally {
       if (token) await login.withToken(token);
     }
+    // The other devices are signed out now, and must hear no more. The new password stands if this fails.
+    await call('notices.unregisterAllDevices').catch(() => {});
   });

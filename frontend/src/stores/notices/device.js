@@ -4,6 +4,7 @@ import { push } from '../../services/push';
 import { forgetAccount } from '../../services/tray';
 import { onBackOnline } from '../connection';
 import { accountStore } from '../savedStore';
+import { loginChangesStore } from '../session';
 import { permissionStore, watchPermission } from './permission';
 
 const SIGN_OUT_PATIENCE = 3 * SECOND;
@@ -30,8 +31,20 @@ async function replaceToken(token) {
 /** Keeps the server in step with this device's permission and token. Returns the way to stop. */
 export function keepDeviceRegistered() {
   const register = () => inTurn(async () => replaceToken(await push.register()));
+
+  // A new password or two-factor key drops every device of the account, this one too.
+  function registerAgain() {
+    inTurn(() => (isRegistered = false));
+    register();
+  }
+
   isRegistered = false;
-  const stops = [permissionStore.subscribe(register), onBackOnline(register), watchPermission()];
+  const stops = [
+    permissionStore.subscribe(register),
+    loginChangesStore.subscribe(registerAgain),
+    onBackOnline(register),
+    watchPermission(),
+  ];
   return () => stops.forEach((stop) => stop());
 }
 

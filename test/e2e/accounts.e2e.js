@@ -46,6 +46,7 @@ test('two-factor shuts out another device, and outlasts a password change and a 
     usingApp(world, page),
   );
   await other.sees(BALANCE);
+  await expect.poll(() => world.list('devices')).toHaveLength(2);
 
   for (const name of ['Profile', 'Settings', 'Two-factor sign-in', 'Turn on two-factor']) await app.tap(name);
   await app.enterCode(tenant.email);
@@ -53,6 +54,7 @@ test('two-factor shuts out another device, and outlasts a password change and a 
   await app.tap('I’ve saved them');
   await other.sees('code sent to');
   expect(await savedOn(other.page)).not.toContain(leaseId);
+  await expect.poll(() => world.list('devices')).toHaveLength(1);
 
   await app.tap('Back');
   await app.tap('Change password');

@@ -4,6 +4,8 @@ import { givenDocument } from '../scenarios/documents.js';
 import { givenLease } from '../scenarios/leases.js';
 import { failPayment, givenMethod, givenPaid, pay } from '../scenarios/payments.js';
 import { givenProperty } from '../scenarios/properties.js';
+import { addCharge, recordPayment } from '../scenarios/records.js';
+import { givenRoommate } from '../scenarios/roommates.js';
 import { monthsBefore, TIME_ZONE } from './timeline.js';
 
 const PROPERTIES = {
@@ -47,14 +49,15 @@ export function planTenancies(world, timeline, people) {
   });
 
   /** A lease that began `months` before `latestDue`. `leaseId`, `bank` and `card` are filled in as it is lived. */
-  function tenancy(tenant, place, { rentCents, latestDue, months, monthsLeft }) {
+  function tenancy(tenant, place, { latestDue, months, monthsLeft, ...agreed }) {
     const earlierDues = Array.from({ length: months }, (_, index) => monthsBefore(latestDue, months - index));
     const story = { tenant, latestDue, earlierDues };
     const endDate = monthsLeft && plusDays(monthsBefore(latestDue, -monthsLeft), -1);
 
     timeline.on(plusDays(earlierDues[0], -9), async () => {
-      const terms = { rentCents, dueDay: dayOf(latestDue), startDate: earlierDues[0], endDate };
+      const terms = { ...agreed, dueDay: dayOf(latestDue), startDate: earlierDues[0], endDate };
       story.leaseId = (await givenLease(world, { tenant, ...unit(...place), ...terms })).leaseId;
+      if (!tenant) return;
       story.bank = await givenMethod(world, tenant, 'bank');
       story.card = await givenMethod(world, tenant, 'card');
       await givenDocument(world, people.rosa, { leaseId: story.leaseId });
@@ -77,6 +80,8 @@ export function planTenancies(world, timeline, people) {
 
   const maya = tenancy(people.maya, ['alder', '2B'], {
     rentCents: 150000,
+    depositCents: 150000,
+    depositPaidBy: 'check',
     latestDue: soon,
     months: 12,
     monthsLeft: 12,
@@ -102,6 +107,7 @@ export function planTenancies(world, timeline, people) {
 
   const priya = tenancy(people.priya, ['alder', '1A'], {
     rentCents: 142500,
+    lateFee: { kind: 'flat', graceDays: 7, amountCents: 5000 },
     latestDue: justPast,
     months: 6,
     monthsLeft: 6,
@@ -120,6 +126,40 @@ export function planTenancies(world, timeline, people) {
   const theo = tenancy(people.theo, ['mill', '7'], { rentCents: 8500, latestDue: soon, months: 3 });
   paysOnTime(theo, byBank);
   timeline.daysAgo(1, () => byBank(theo));
+
+  const lena = tenancy(people.lena, ['alder', '1B'], { rentCents: 190000, latestDue: lastWeek, months: 3 });
+  timeline.on(plusDays(lena.earlierDues[0], -9), async () => {
+    const { leaseId } = lena;
+    const roommate = await givenRoommate(world, {
+      landlord: people.rosa,
+      leaseId,
+      displayName: 'Sam Whitfield',
+    });
+    const half = { leaseId, shareCents: 95000 };
+    await givenAutopay(world, lena.tenant, { ...half, methodId: lena.bank });
+    await givenAutopay(world, roommate, { ...half, methodId: await givenMethod(world, roommate, 'bank') });
+  });
+  timeline.daysAgo(2, () =>
+    addCharge(people.rosa, {
+      leaseId: lena.leaseId,
+      label: 'Water',
+      amountCents: 6240,
+      dueDate: plusDays(timeline.today, 8),
+    }),
+  );
+
+  const byCheck = tenancy(undefined, ['mill', '5'], {
+    rentCents: 12000,
+    latestDue: lastWeek,
+    months: 5,
+    contact: null,
+    tenantName: 'Walter Hughes',
+  });
+  for (const date of [...byCheck.earlierDues, lastWeek]) {
+    timeline.on(date, () =>
+      recordPayment(people.rosa, { leaseId: byCheck.leaseId, amountCents: 12000, date }),
+    );
+  }
 
   timeline.daysAgo(2, () =>
     givenLease(world, {

@@ -1,7 +1,8 @@
 import { givenAutopay } from '../../dev/scenarios/autopay.js';
 import { changeFees } from '../../dev/scenarios/payments.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
-import { button, dropReply, givenRentDue, intercept } from '../support/paying.js';
+import { button } from '../support/controls.js';
+import { dropReply, givenRentDue, intercept } from '../support/paying.js';
 
 const autopaySwitch = (page) => page.getByRole('switch', { name: 'Pay rent automatically' });
 

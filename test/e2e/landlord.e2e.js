@@ -6,7 +6,8 @@ import { failPayment, givenMethod, givenPaid, pay, settlePayment } from '../../d
 import { givenThreeProperties } from '../../dev/scenarios/plan.js';
 import { givenLandlord } from '../../dev/scenarios/properties.js';
 import { expect, shown, test } from '../support/browser.js';
-import { exportStatement, field, fillProperty, pick, subscribe, tap } from '../support/landlord.js';
+import { field, tap } from '../support/controls.js';
+import { exportStatement, fillProperty, pick, subscribe } from '../support/landlord.js';
 import { pdfPages } from '../support/pdfText.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });

@@ -1,16 +1,8 @@
 import { givenLease } from '../../dev/scenarios/leases.js';
 import { givenMessages } from '../../dev/scenarios/messages.js';
 import { expect, shown, test } from '../support/browser.js';
-import {
-  addPhotos,
-  bubbles,
-  field,
-  openTab,
-  openThread,
-  photoFile,
-  sendMessage,
-  tap,
-} from '../support/repairsAndMessages.js';
+import { field, openTab, tap } from '../support/controls.js';
+import { addPhotos, bubbles, openThread, photoFile, sendMessage } from '../support/repairsAndMessages.js';
 
 test('acceptance 8: a message shows in the other’s open thread, with no phone number', async ({
   world,

@@ -2,8 +2,9 @@ import { SERVICES_URL } from '../../dev/environment.js';
 import { givenLease } from '../../dev/scenarios/leases.js';
 import { failPayment, givenPaid, pay } from '../../dev/scenarios/payments.js';
 import { expect, goOffline, goOnline, shown, test } from '../support/browser.js';
+import { button } from '../support/controls.js';
 import { bell, expectDevices, pushBanner, sweepFrom } from '../support/notices.js';
-import { button, confirmButton, givenRentDue } from '../support/paying.js';
+import { confirmButton, givenRentDue } from '../support/paying.js';
 
 const REMINDER = 'February rent is due in 3 days';
 

@@ -1,15 +1,7 @@
 import { givenLease } from '../../dev/scenarios/leases.js';
 import { expect, goOffline, goOnline, shown, test } from '../support/browser.js';
-import {
-  addPhotos,
-  bubbles,
-  field,
-  openTab,
-  openThread,
-  photoFile,
-  sendMessage,
-  tap,
-} from '../support/repairsAndMessages.js';
+import { field, openTab, tap } from '../support/controls.js';
+import { addPhotos, bubbles, openThread, photoFile, sendMessage } from '../support/repairsAndMessages.js';
 
 const TEXTS = Array.from({ length: 20 }, (_, index) => `Message ${index + 1}`);
 

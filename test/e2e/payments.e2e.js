@@ -5,9 +5,9 @@ import { TEST_FOLDER } from '../../dev/launcher/testStack.js';
 import { pay } from '../../dev/scenarios/payments.js';
 import { TEST_BANKS, TEST_CARDS, TEST_ROUTING_NUMBER } from '../../dev/services/processor/testNumbers.js';
 import { expect, shown, test } from '../support/browser.js';
+import { button } from '../support/controls.js';
 import {
   amountField,
-  button,
   confirmButton,
   dropReply,
   dropRequest,

@@ -3,7 +3,8 @@ import { givenLease } from '../../dev/scenarios/leases.js';
 import { drawPhoto } from '../../dev/scenarios/photos.js';
 import { givenRequest } from '../../dev/scenarios/repairs.js';
 import { expect, shown, test } from '../support/browser.js';
-import { addPhotos, field, moveTo, openTab, photoFile, tap } from '../support/repairsAndMessages.js';
+import { field, openTab, tap } from '../support/controls.js';
+import { addPhotos, moveTo, photoFile } from '../support/repairsAndMessages.js';
 
 const WHERE_IT_WAS_TAKEN = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '42/1 39/1 9/1' } };
 

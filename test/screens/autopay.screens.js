@@ -1,7 +1,8 @@
 import { givenAutopay } from '../../dev/scenarios/autopay.js';
 import { changeFees, givenMethod, pay } from '../../dev/scenarios/payments.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
-import { button, givenRentDue, intercept } from '../support/paying.js';
+import { button } from '../support/controls.js';
+import { givenRentDue, intercept } from '../support/paying.js';
 import { capture } from './capture.js';
 
 const shooting = (page) => async (state, text) => {

@@ -3,7 +3,8 @@ import { givenDocument, makePdf } from '../../dev/scenarios/documents.js';
 import { givenLease } from '../../dev/scenarios/leases.js';
 import { givenMethod, givenPaid } from '../../dev/scenarios/payments.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
-import { button, drawnPage, openDocuments, pickFile } from '../support/documents.js';
+import { button } from '../support/controls.js';
+import { drawnPage, openDocuments, pickFile } from '../support/documents.js';
 import { lockedPdf } from '../support/lockedPdf.js';
 import { capture } from './capture.js';
 

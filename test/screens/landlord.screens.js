@@ -4,7 +4,8 @@ import { givenThreeProperties } from '../../dev/scenarios/plan.js';
 import { givenLandlord, givenProperty } from '../../dev/scenarios/properties.js';
 import { givenRequest } from '../../dev/scenarios/repairs.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
-import { field, fillProperty, pick, subscribe, tap } from '../support/landlord.js';
+import { field, tap } from '../support/controls.js';
+import { fillProperty, pick, subscribe } from '../support/landlord.js';
 import { repeatPayments } from '../support/repeatPayments.js';
 import { capture } from './capture.js';
 

@@ -3,8 +3,8 @@ import { givenLease } from '../../dev/scenarios/leases.js';
 import { failPayment, givenMethod, givenPaid } from '../../dev/scenarios/payments.js';
 import { givenProperty } from '../../dev/scenarios/properties.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
+import { field, tap } from '../support/controls.js';
 import { pickFile } from '../support/documents.js';
-import { field, tap } from '../support/landlord.js';
 import { fillDate, manage, newLeasePath, skipTo } from '../support/leaseScreens.js';
 import { capturerFor } from './capture.js';
 

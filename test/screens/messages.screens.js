@@ -4,15 +4,8 @@ import { givenMessages, readThread } from '../../dev/scenarios/messages.js';
 import { drawPhoto, givenPhoto } from '../../dev/scenarios/photos.js';
 import { givenLandlord, givenProperty } from '../../dev/scenarios/properties.js';
 import { goOffline, goOnline, shown, test } from '../support/browser.js';
-import {
-  addPhotos,
-  field,
-  openTab,
-  openThread,
-  photoFile,
-  sendMessage,
-  tap,
-} from '../support/repairsAndMessages.js';
+import { field, openTab, tap } from '../support/controls.js';
+import { addPhotos, openThread, photoFile, sendMessage } from '../support/repairsAndMessages.js';
 import { capture } from './capture.js';
 
 const LONG_NAME = 'Maximilian Wilhelmina Featherstonehaugh-Cholmondeley de la Torre y Monteverde II';

@@ -4,8 +4,9 @@ import { failPayment, givenPaid } from '../../dev/scenarios/payments.js';
 import { givenRequest, moveRequest } from '../../dev/scenarios/repairs.js';
 import { fromRoot } from '../../scripts/paths.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
+import { button } from '../support/controls.js';
 import { bell, expectDevices, sweepFrom } from '../support/notices.js';
-import { button, givenRentDue } from '../support/paying.js';
+import { givenRentDue } from '../support/paying.js';
 import { capture } from './capture.js';
 
 const LONG_NAME = 'Whitcombe-Featherstonehaugh Riverside Lofts and Workshops at the Old Cotton Mill';

@@ -8,14 +8,8 @@ import {
   settlePayment,
 } from '../../dev/scenarios/payments.js';
 import { expect, goOffline, shown, test } from '../support/browser.js';
-import {
-  amountField,
-  button,
-  confirmButton,
-  dropRequest,
-  givenRentDue,
-  intercept,
-} from '../support/paying.js';
+import { button } from '../support/controls.js';
+import { amountField, confirmButton, dropRequest, givenRentDue, intercept } from '../support/paying.js';
 import { capture } from './capture.js';
 
 // Without permission no push arrives, so no toast covers a picture.

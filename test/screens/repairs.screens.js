@@ -8,7 +8,8 @@ import {
   reportStillAProblem,
 } from '../../dev/scenarios/repairs.js';
 import { goOffline, goOnline, shown, test } from '../support/browser.js';
-import { addPhotos, field, openTab, photoFile, tap } from '../support/repairsAndMessages.js';
+import { field, openTab, tap } from '../support/controls.js';
+import { addPhotos, photoFile } from '../support/repairsAndMessages.js';
 import { capture } from './capture.js';
 
 const LONG_NAME = 'The Old Waterworks Residences and Artist Studios at Kinderhook Landing, Phase II';

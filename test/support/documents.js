@@ -1,8 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true });
-
 export const openDocuments = (page) => page.getByRole('tab', { name: 'Documents' }).click();
 
 /** Taps `control`, and answers the file picker that it opens. */

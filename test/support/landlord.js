@@ -1,10 +1,7 @@
-export const tap = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' }).click();
+import { field, tap } from './controls.js';
 
 export const pick = (page, name) =>
   page.getByRole('radio', { name, exact: typeof name === 'string' }).click();
-
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export async function fillProperty(page, { name, units }) {
   await field(page, 'Name').fill(name);

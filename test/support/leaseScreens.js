@@ -1,4 +1,4 @@
-import { field, tap } from './landlord.js';
+import { field, tap } from './controls.js';
 
 export const newLeasePath = ({ propertyId, unitIds }) =>
   `/property/${propertyId}/unit/${unitIds[0]}/new-lease`;

@@ -10,8 +10,6 @@ export async function givenRentDue(world, names, terms) {
   return { ...rental, methodIds };
 }
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-
 export const confirmButton = (page) => page.getByRole('button', { name: 'Confirm and pay' });
 
 export const amountField = (page) => page.getByRole('textbox', { name: 'Amount' });

@@ -1,10 +1,5 @@
 import { drawPhoto } from '../../dev/scenarios/photos.js';
-
-export const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-export const field = (page, name) => page.getByRole('textbox', { name });
+import { field, openTab, tap } from './controls.js';
 
 /** A file as a browser's picker would get it. `picture` is a sharp pipeline. */
 export const photoFile = async (picture = drawPhoto()) => ({

@@ -5,6 +5,7 @@ test.each([
   ['../../lease.PDF', 'lease.pdf'],
   ['a:b*c?"d"|\n', 'abcd.pdf'],
   ['rules\u202Eexe', 'rulesexe.pdf'],
+  ['Lease [signed] ^2', 'Lease (signed) 2.pdf'],
   ['CON', 'Document.pdf'],
   ['🏠'.repeat(80), `${'🏠'.repeat(60)}.pdf`],
 ])('%j is saved as %j', (name, safe) => {

@@ -56,7 +56,10 @@ function Earlier({ stored: { hasMore, error, loadMore, retry }, online }) {
 
 function Reply({ lease, onSend }) {
   const deserted = isDeserted(lease, useUid());
-  const departed = (lease.departedIds ?? []).map((id) => nameOf(lease, id)).join(' and ');
+  const departed = lease.memberIds
+    .filter((id) => lease.departedIds?.includes(id))
+    .map((id) => nameOf(lease, id))
+    .join(' and ');
   return (
     <>
       <Banner tone="soft" message={departed && `${departed} left Doorsill and won’t see new messages.`} />

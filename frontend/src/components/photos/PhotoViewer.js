@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTES, RADIUS, SPACE } from '../../config/theme';
 import { OnNavy } from '../../context/theme';
+import { useCloseWithScreen } from '../../hooks/useCloseWithScreen';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { Photo } from './Photo';
@@ -114,6 +115,7 @@ function Gallery({ photoKeys, firstIndex, onClose }) {
 
 /** Shows `photoKeys` full screen, starting at `openKey`. Without one it is closed. */
 export function PhotoViewer({ openKey, photoKeys = [openKey], onClose }) {
+  useCloseWithScreen(Boolean(openKey), onClose);
   if (!openKey) return null;
   return (
     <Modal

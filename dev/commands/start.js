@@ -6,11 +6,13 @@ import { MINUTE } from '@doorsill/domain/durations.js';
 import { fromRoot } from '../../scripts/paths.js';
 import { APP_URL, SERVICES_URL } from '../environment.js';
 import { checkPrerequisites } from '../launcher/prerequisites.js';
+import { restoreSessions } from '../launcher/restoreSessions.js';
 import { startStack } from '../launcher/stack.js';
 import { buildWebApp, serveWebApp, serveWithMetro } from '../launcher/webApp.js';
 import { loadSampleData, LOGINS } from '../sample/index.js';
 
 const FOLDER = fromRoot('var/local');
+const SAVED_DATA = join(FOLDER, 'data');
 const SAMPLE_LOADED = join(FOLDER, 'sample-loaded');
 const OPTIONS = { fresh: { type: 'boolean' }, lan: { type: 'boolean' }, live: { type: 'boolean' } };
 
@@ -26,7 +28,7 @@ export default async function start(args) {
   const host = lan ? '0.0.0.0' : '127.0.0.1';
   await checkPrerequisites(host);
 
-  const startOver = fresh || !existsSync(SAMPLE_LOADED) || !existsSync(join(FOLDER, 'data'));
+  const startOver = fresh || !existsSync(SAMPLE_LOADED) || !existsSync(SAVED_DATA);
   if (startOver) await rm(FOLDER, { recursive: true, force: true });
 
   console.log('Starting the emulators…');
@@ -36,6 +38,8 @@ export default async function start(args) {
       console.log('Loading a year of sample data…');
       await loadSampleData(world);
       await writeFile(SAMPLE_LOADED, '');
+    } else {
+      await restoreSessions(SAVED_DATA);
     }
     return world;
   });

@@ -49,9 +49,18 @@ main {
   margin: 0 auto;
   padding: 8px 24px;
 }
-main[aria-busy='true'] {
-  opacity: 0.6;
-  pointer-events: none;
+main[inert] {
+  opacity: 0.5;
+}
+[role='status'] {
+  position: fixed;
+  top: 0;
+  right: 24px;
+  padding: 6px 14px;
+  border-radius: 99px;
+  background: #ff9a1f;
+  color: #1a2744;
+  font-weight: 600;
 }
 section {
   margin: 16px 0;

@@ -40,7 +40,8 @@ async function draw() {
         <h1>Doorsill control panel</h1>
         <nav>${sections.map(tab)}</nav>
       </header>
-      <main aria-busy=${status.busy}>${status.problem && alert(status.problem)} ${view}</main>`,
+      ${status.busy ? html`<p role="status">Working…</p>` : null}
+      <main ?inert=${status.busy}>${status.problem && alert(status.problem)} ${view}</main>`,
     document.body,
   );
 }

@@ -26,7 +26,7 @@ const RENT_FIGURES = [
   { label: 'Rent', field: 'collectedCents', share: 7.8, align: 'right' },
 ];
 
-const DEPOSIT_FIGURES = [{ label: 'Deposit', field: 'depositCents', share: 7.8, align: 'right' }];
+const DEPOSIT_FIGURES = [{ label: 'Deposit', field: 'depositCents', share: 14.5, align: 'right' }];
 
 function linesTable({ propertyId }, lines, figures) {
   const rowOf = (line) => [

@@ -55,7 +55,9 @@ export default {
   title: 'Payments',
   order: 2,
   async view(panel) {
-    const payments = (await panel.services.stack.list('payments')).sort((a, b) => b.createdAt - a.createdAt);
+    const payments = (await panel.services.stack.list('payments'))
+      .filter(({ recorded }) => !recorded)
+      .sort((a, b) => b.createdAt - a.createdAt);
     return html`<section>
       <h2>Latest payments</h2>
       <p class="soft">

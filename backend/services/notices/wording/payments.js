@@ -39,7 +39,7 @@ const whereRefundIs = ({ recorded, methodLabel }, place) =>
     ? `Your landlord recorded paying this back to you for ${place}.`
     : `Your refund for ${place} is on its way to ${methodLabel}. It can take up to 10 business days.`;
 
-const recordedAs = ({ methodKind, date }) => `your ${methodKind} payment of ${formatDate(date, 'medium')}`;
+const recordedAs = ({ methodKind, date }) => `your ${methodKind} payment from ${formatDate(date, 'medium')}`;
 
 export default {
   paymentSucceeded: toTenant(({ payment, amount, place }) => ({

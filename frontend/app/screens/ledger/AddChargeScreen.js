@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Fact } from '../../../src/components';
 import { AmountField, DateField, FormField, TileGrid } from '../../../src/components/form';
 import { FormScreen } from '../../../src/components/form/FormScreen';
 import { ENTRY_LOOKS } from '../../../src/config/entryLooks';
@@ -35,6 +36,10 @@ function AddChargeForm({ bar, lease }) {
       {kind === 'charge' && <FormField form={form} name="dueDate" as={DateField} label="Due on" {...dates} />}
       {form.input && (
         <WhatHappensNext note={note}>
+          <Fact
+            label={lease.creditCents > 0 ? 'In credit now' : 'Owed now'}
+            cents={lease.creditCents || lease.balanceCents}
+          />
           <BalanceAfter owedCents={owedAfterCents} />
         </WhatHappensNext>
       )}

@@ -37,7 +37,8 @@ export function settlementOf(lease, deductions) {
   const creditUsedCents = Math.min(lease.creditCents, claimedCents);
   const { heldCents, appliedCents, returnedCents } = splitDeposit(lease, totalOf(deductions));
   const owedCents = claimedCents - creditUsedCents - appliedCents;
-  return { heldCents, unpaid, deductions, creditUsedCents, returnedCents, owedCents };
+  const creditLeftCents = lease.creditCents - creditUsedCents;
+  return { heldCents, unpaid, deductions, creditUsedCents, creditLeftCents, returnedCents, owedCents };
 }
 
 /** `[label, cents]` lines that add up to what is returned. */
@@ -49,3 +50,9 @@ export const settlementLines = ({ heldCents, creditUsedCents, unpaid, deductions
     ...deductions.map(({ label, amountCents }) => [label, -amountCents]),
     ['Not covered, and still owed', owedCents],
   ].filter(([, cents]) => cents !== 0);
+
+/** Credit is no part of the deposit, so a settlement does not hand it back. */
+export const creditLeftNote = ({ creditLeftCents }) =>
+  creditLeftCents > 0
+    ? `${formatMoney(creditLeftCents)} of credit is owed to the tenant as well, and is refunded separately.`
+    : null;

@@ -1,5 +1,6 @@
 // A lease's `lateFee` is `{ graceDays, kind: 'flat', amountCents }` or `{ graceDays, kind: 'percent', basisPoints }`.
 import { laterOf, plusDays } from '../calendar/dates.js';
+import { formatDate } from '../calendar/format.js';
 import { isRent, needsPayment, uncoveredCents } from '../ledger/invoices.js';
 import { LIMITS } from '../limits.js';
 import { divideHalfUp, sumOf } from '../money/arithmetic.js';
@@ -89,8 +90,9 @@ export function chargeLateFees(journal, earlierFees) {
     if (unpaidCents < LIMITS.minCents || earlierFees.some((fee) => fee.id === id)) continue;
 
     const amountCents = lateFeeOn(lease.lateFee, unpaidCents);
+    const label = `${invoice.kind === 'rent' ? formatDate(invoice.dueDate, 'month') : 'Move-in'} late fee`;
     if (amountCents >= LIMITS.minCents)
-      fees.push({ id, kind: 'late_fee', label: `Late fee (${invoice.label})`, dueDate: today, amountCents });
+      fees.push({ id, kind: 'late_fee', label, dueDate: today, amountCents });
   }
 
   const rents = lease.lateFeeWatch.rents.map((rent) => ({

@@ -1,5 +1,5 @@
 import { formatDate } from '../calendar/format.js';
-import { openDeposit, settlementLines } from '../leases/deposit.js';
+import { creditLeftNote, openDeposit, settlementLines } from '../leases/deposit.js';
 import { unpaidCents } from '../ledger/invoices.js';
 import { formatMoney } from '../money/format.js';
 import { placeOf } from '../words.js';
@@ -11,6 +11,7 @@ const day = (date) => formatDate(date, 'medium');
 /** `source` is the settlement as it was made. What happened since is only noted beneath it. */
 export function depositStatementPaper({ source: settlement, lease, today }) {
   const reopened = openDeposit(lease);
+  const creditNote = creditLeftNote(settlement);
   return paper({
     title: 'Deposit statement',
     reference: day(settlement.date),
@@ -32,6 +33,7 @@ export function depositStatementPaper({ source: settlement, lease, today }) {
       amounts(settlementLines(settlement), 'Returned to the tenant'),
       settlement.returnedCents > 0 &&
         footnote('The landlord pays this to the tenant directly. Doorsill does not move the money.'),
+      creditNote && footnote(creditNote),
       reopened &&
         footnote(
           `A payment toward the deposit was taken back after this settlement, so ${formatMoney(unpaidCents(reopened))} of it is owed to the landlord.`,

@@ -54,7 +54,7 @@ test('late fees, a prorated end and a deposit’s settlement', async ({ world, o
   await field(page, 'Fee').fill('$75.00');
   await captureWith(page, 'after 30 days’ notice', 'late-fee');
   await open('waive');
-  await captureWith(page, 'February rent', 'waive');
+  await captureWith(page, 'February late fee', 'waive');
   await open('deposit');
   await captureWith(page, 'on or after', 'settle-too-soon');
   await open('end');

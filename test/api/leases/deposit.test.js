@@ -62,6 +62,16 @@ test('it pays unpaid rent first, and what it cannot cover stays owed', async () 
   );
 });
 
+test('credit pays a deduction before the deposit does, and the statement says what is left of it', async () => {
+  const { on, paid, lease, settle, printed } = await rentingInMay();
+  await paid(400000);
+  await on('2027-05-31');
+  await settle({ deductions: [WINDOW], returnedCents: 200000 });
+
+  expect(await lease()).toMatchObject({ depositHeldCents: 0, creditCents: 20000 });
+  expect((await printed())[0]).toMatch(/account \$300.00 .* tenant \$2,000.00 .* \$200.00 of credit is owed/);
+});
+
 test('it is not settled unpaid, before the last day, with money in flight or at a stale figure', async () => {
   const { world, on, paid, send, settle } = await rentingInMay();
   await expect(settle()).rejects.toThrow('No deposit is held');

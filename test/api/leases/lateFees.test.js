@@ -27,7 +27,7 @@ test('a fee comes once, at 09:00 after the grace days, and never draws a fee its
   expect(await feesIn(world)).toEqual([['2027-03-07', 5000, 'open']]);
   expect((await world.backend.sweep()).handled.lateFees).toBe(0);
   expect(await noticesOf(world, tenant, 'late_fee_charged')).toEqual([
-    'Late fee (March rent) is now due for Alder Court · Unit 2B. The balance is $1,550.00.',
+    'The March late fee is now due for Alder Court · Unit 2B. The balance is $1,550.00.',
   ]);
   expect(await noticesOf(world, landlord, 'late_fee_charged')).toHaveLength(1);
 });

@@ -22,6 +22,8 @@ function Unsettled({ lease }) {
   const canSettle = awaitsSettlement(lease, useToday(lease.timeZone));
   const { depositHeldCents: heldCents, deposit } = lease;
   const open = openDeposit(lease);
+  const isHeld = heldCents > 0;
+  const due = open && `Due ${formatDate(open.dueDate, 'medium')}`;
   const unheld = open?.inFlightCents > 0 ? ON_ITS_WAY : NOT_PAID;
 
   return (
@@ -29,15 +31,15 @@ function Unsettled({ lease }) {
       <Row
         icon="shield-checkmark-outline"
         title="Security deposit"
-        detail={`${isLandlord ? 'You hold' : 'Your landlord holds'} it until it is settled. It is never counted as rent.`}
+        detail={isHeld ? `${isLandlord ? 'You hold' : 'Your landlord holds'} it, apart from rent` : due}
         trailing={
           <>
             <Money cents={heldCents || deposit.amountCents} testID="deposit" />
-            <Chip {...(heldCents > 0 ? HELD : unheld)} />
+            <Chip {...(isHeld ? HELD : unheld)} />
           </>
         }
       />
-      {open && <Fact label={`Still owed, due ${formatDate(open.dueDate)}`} cents={unpaidCents(open)} />}
+      {isHeld && open && <Fact label="Still owed" cents={unpaidCents(open)} />}
       {isLandlord && canSettle && (
         <Row
           icon="checkmark-done-outline"

@@ -50,7 +50,11 @@ function Tenants({ lease }) {
         <Row
           icon="person-outline"
           tone="soft"
-          title="No tenant in the app"
+          title={
+            lease.tenantName && !lease.removedIds?.length
+              ? `${lease.tenantName} isn’t in the app`
+              : 'No tenant in the app'
+          }
           detail="Rent is billed as usual. Record payments as they come."
         />
       )}

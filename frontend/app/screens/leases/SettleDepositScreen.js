@@ -1,4 +1,4 @@
-import { settlementLines } from '@doorsill/domain/leases/deposit.js';
+import { creditLeftNote, settlementLines } from '@doorsill/domain/leases/deposit.js';
 import { MOST_DEDUCTIONS } from '@doorsill/domain/schemas/leases.js';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Divider, EmptyState, Fact, LinkButton, Screen, Text } from '../../../src/components';
@@ -34,10 +34,17 @@ const Deduction = ({ form, index, onRemove }) => (
   </Card>
 );
 
+const noteFor = (settlement) =>
+  [
+    settlement.returnedCents > 0 && 'You pay this to your tenant yourself.',
+    creditLeftNote(settlement),
+    'An itemized statement is filed in Documents.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
 const Outlook = ({ settlement }) => (
-  <WhatHappensNext
-    note={`${settlement.returnedCents > 0 ? 'You pay this to your tenant yourself. ' : ''}An itemized statement is filed in Documents.`}
-  >
+  <WhatHappensNext note={noteFor(settlement)}>
     {settlementLines(settlement).map(([label, cents], index) => (
       <Fact key={index} label={label} cents={cents} />
     ))}

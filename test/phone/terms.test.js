@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { paperLease, paymentOf } from '../support/paperLease';
 import { lease as parties } from '../support/samplePapers';
+import { server } from './support/fakeServer';
 import { launchApp, openScreen, settle } from './support/launchApp';
 
 const leaseId = 'lease';
@@ -47,6 +48,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 
 test('a lease is saved with a deposit, a late fee and an opening balance, and no invite', async () => {
   const sent = await openAsLandlord('create', 'NewLease', { propertyId: 'alder', unitId: '2b' });
+  sent.mockImplementation(({ id }) => server.put(`leases/${id}`, paper.lease));
   type('Monthly rent', '1500');
   await press('button', /^Deposit, late fee/);
   type('Security deposit', '2000');
@@ -65,6 +67,7 @@ test('a lease is saved with a deposit, a late fee and an opening balance, and no
     openingBalanceCents: 7550,
     lateFee: { kind: 'percent', graceDays: 5, basisPoints: 250 },
   });
+  expect(screen.getByTestId('deposit')).toHaveTextContent('$2,000.00');
 });
 
 test('a late fee is set', async () => {

@@ -8,6 +8,10 @@ export const OPENING_FEES = {
 
 export const sum = (items, field) => items.reduce((total, item) => total + item[field], 0);
 
+/** What some of a lease's open invoices lack after the money in flight. */
+export const openCentsOf = (invoices) =>
+  sum(invoices, 'amountCents') - sum(invoices, 'paidCents') - sum(invoices, 'inFlightCents');
+
 export function feeUnder({ basisPoints, fixedCents, capCents }, amountCents) {
   const share = (BigInt(amountCents) * BigInt(basisPoints) + 5000n) / 10000n;
   return Math.min(Number(share) + fixedCents, capCents ?? Infinity);
@@ -30,6 +34,28 @@ export const daysOn = (date, days) => asDate(Date.parse(date) + days * DAY);
 export const monthsOn = (date, months, day) =>
   asDate(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months, day));
 
+/** Each day costs its share of its own calendar month. The sum is rounded once, and is a month's rent at most. */
+function rentByTheDay(rentCents, from, to) {
+  const whole = 28n * 29n * 30n * 31n;
+  let parts = 0n;
+  for (let date = from; date <= to; date = daysOn(date, 1))
+    parts += whole / BigInt(monthsOn(date, 1, 0).slice(8));
+  return Math.min(Number((BigInt(rentCents) * parts + whole / 2n) / whole), rentCents);
+}
+
+/** One tenant of a lease. */
+export class Payer {
+  methods = [];
+  unconfirmed = [];
+  /** Each `{ from, until, day, methodId, kind, rate, shareCents, skippedMonth }` for which autopay was allowed. */
+  mandates = [];
+  removedAt = Infinity;
+
+  constructor(tenant, customerId) {
+    Object.assign(this, tenant, { customerId });
+  }
+}
+
 /** What the people on one lease have asked for and been shown. */
 export class Book {
   rentChanges = [];
@@ -37,11 +63,29 @@ export class Book {
   confirmed = new Map();
   /** Lists of payment ids that were previewed on one balance and confirmed together. */
   races = [];
-  /** Each `{ from, until, day, methodId, kind, rate, skippedMonth }` for which autopay was allowed. */
-  mandates = [];
+  /** Everyone who has been a tenant. */
+  payers = [];
+  /** Each `{ from, until, mode }` in which the landlord limited payments. */
+  rules = [];
+  /** Moment to what was due when a tenant confirmed under "full payments only". */
+  dueAt = new Map();
+  /** Each `{ id, keptCents }` that the landlord recorded. */
+  recorded = [];
+  /** One-off charges, with deductions from the deposit. */
+  oneOffs = [];
+  creditedCents = 0;
+  /** Each `{ ids, amountCents, owedAgain }`: one wish for a refund, sent under several ids. */
+  refunds = [];
+  waivedFeeIds = [];
+  /** `{ appliedCents, returnedCents }` once the deposit is settled. */
+  settlement = null;
 
   constructor(terms) {
     Object.assign(this, terms);
+  }
+
+  get tenants() {
+    return this.payers.filter(({ removedAt }) => removedAt === Infinity);
   }
 
   get firstDueDate() {
@@ -49,13 +93,24 @@ export class Book {
     return thisMonth >= this.startDate ? thisMonth : monthsOn(thisMonth, 1, this.dueDay);
   }
 
+  rentDue(dueDate) {
+    const { rentCents } = this.rentChanges.findLast(({ from }) => from <= dueDate) ?? this;
+    const isCutShort = this.endDate && daysOn(this.endDate, 1) < monthsOn(dueDate, 1, this.dueDay);
+    return this.prorateLastMonth && isCutShort ? rentByTheDay(rentCents, dueDate, this.endDate) : rentCents;
+  }
+
+  /** What moving in costs beside the first rent. */
+  get moveInCents() {
+    const earlierDays = rentByTheDay(this.rentCents, this.startDate, daysOn(this.firstDueDate, -1));
+    return (this.billEarlierDays ? earlierDays : 0) + this.openingBalanceCents + this.depositCents;
+  }
+
   /** The rent that should have been billed by `today`. */
   bills(today) {
     const bills = [];
     let dueDate = this.firstDueDate;
     do {
-      const change = this.rentChanges.findLast(({ from }) => from <= dueDate);
-      bills.push({ dueDate, amountCents: (change ?? this).rentCents });
+      bills.push({ dueDate, amountCents: this.rentDue(dueDate) });
       dueDate = monthsOn(dueDate, 1, this.dueDay);
     } while (dueDate <= daysOn(today, 10));
     return bills.filter((bill) => !this.endDate || bill.dueDate <= this.endDate);

@@ -1,8 +1,8 @@
 import { givenAutopay } from '../../../dev/scenarios/autopay.js';
 import { replaceSpan, spanAt } from '../books.js';
 
-export async function setAutopay({ world, dice, book, state, now, today }) {
-  if (!book.likesAutopay && dice.chance(0.8)) return false;
+export async function setAutopay({ world, dice, book, payer, state, now, today }) {
+  if (!payer || (!book.likesAutopay && dice.chance(0.8))) return false;
   const { id: methodId, kind } = dice.pick(book.methods);
   const day = dice.pick([
     book.dueDay,
@@ -10,31 +10,34 @@ export async function setAutopay({ world, dice, book, state, now, today }) {
     dice.between(1, 28),
     Math.min(Number(today.slice(8)), 28),
   ]);
-  const [before] = await world.list('autopays', { leaseId: book.leaseId });
-  const { inForce } = await givenAutopay(world, book.tenant, { leaseId: book.leaseId, methodId, day });
-  const skippedMonth = before?.enabled ? spanAt(book.mandates, now).skippedMonth : null;
+  const isShare = book.tenants.length > 1 && dice.chance(0.75);
+  const shareCents = isShare ? Math.floor((book.rentCents * dice.between(30, 70)) / 100) : null;
+  const before = await world.read(`autopays/${book.leaseId}_${payer.uid}`);
+  const { inForce } = await givenAutopay(world, payer, { leaseId: book.leaseId, methodId, day, shareCents });
+  const skippedMonth = before?.enabled ? spanAt(payer.mandates, now).skippedMonth : null;
   const rate = state.feeHistory.at(-1)[kind];
-  if (!inForce) replaceSpan(book.mandates, now, { day, methodId, kind, rate, skippedMonth });
-  book.lastChanceToRun = today;
+  if (!inForce) replaceSpan(payer.mandates, now, { day, methodId, kind, rate, shareCents, skippedMonth });
+  payer.lastChanceToRun = today;
 }
 
-async function turnOff({ book, now }) {
-  await book.tenant.call('autopay.turnOff', { leaseId: book.leaseId });
-  replaceSpan(book.mandates, now);
+async function turnOff({ book, payer, now }) {
+  if (!payer) return false;
+  await payer.call('autopay.turnOff', { leaseId: book.leaseId });
+  replaceSpan(payer.mandates, now);
 }
 
-async function toggleSkip({ book, now }) {
-  const mandate = spanAt(book.mandates, now);
+async function toggleSkip({ book, payer, now }) {
+  const mandate = payer && spanAt(payer.mandates, now);
   if (!mandate) return false;
-  const { leaseId, tenant } = book;
+  const { leaseId } = book;
   const [next] = (
-    await tenant.call('autopay.quote', { leaseId, methodId: mandate.methodId, day: mandate.day })
+    await payer.call('autopay.quote', { leaseId, methodId: mandate.methodId, day: mandate.day })
   ).charges;
   if (!next) return false;
 
   const { periodMonth, skipped } = next;
-  await tenant.call(skipped ? 'autopay.unskip' : 'autopay.skip', { leaseId, periodMonth });
-  replaceSpan(book.mandates, now, { ...mandate, skippedMonth: skipped ? null : periodMonth });
+  await payer.call(skipped ? 'autopay.unskip' : 'autopay.skip', { leaseId, periodMonth });
+  replaceSpan(payer.mandates, now, { ...mandate, skippedMonth: skipped ? null : periodMonth });
 }
 
 export default {

@@ -1,8 +1,8 @@
-import { givenLease } from '../../../dev/scenarios/leases.js';
+import { givenLease, settleDeposit } from '../../../dev/scenarios/leases.js';
 import { givenProperty } from '../../../dev/scenarios/properties.js';
-import { Book, daysOn, localTime, monthsOn } from '../books.js';
+import { Book, daysOn, localTime, monthsOn, openCentsOf, sum } from '../books.js';
 import { setAutopay } from './autopay.js';
-import { addMethod } from './paying.js';
+import { inviteTenant, welcome } from './people.js';
 
 const ZONES = [
   'America/New_York',
@@ -12,6 +12,19 @@ const ZONES = [
   'Pacific/Guam',
 ];
 const UNITS = ['1', '2', '3'];
+
+const optionalTerms = (dice) => ({
+  billEarlierDays: dice.chance(0.4),
+  prorateLastMonth: dice.chance(0.5),
+  openingBalanceCents: dice.chance(0.2) ? dice.between(100, 200000) : 0,
+  depositCents: dice.chance(0.6) ? dice.between(5000, 200000) : 0,
+  depositPaidBy: dice.pick([null, 'check']),
+  lateFee: dice.pick([
+    null,
+    { graceDays: dice.between(0, 7), kind: 'flat', amountCents: dice.between(500, 4000) },
+    { graceDays: dice.between(0, 7), kind: 'percent', basisPoints: dice.between(300, 1000) },
+  ]),
+});
 
 export async function moveIn(turn) {
   const { world, dice, state, now } = turn;
@@ -29,14 +42,26 @@ export async function moveIn(turn) {
     dueDay: dice.pick([1, dice.between(1, 28)]),
     startDate,
     endDate: dice.pick([null, daysOn(startDate, dice.between(120, 400))]),
+    ...optionalTerms(dice),
   };
-  const lease = await givenLease(world, { ...terms, property, unitId: property.unitIds[unit] });
-  const habits = { likesAutopay: state.books.length % 2 === 0, methods: [], unconfirmed: [] };
-  const book = new Book({ ...terms, ...lease, ...habits, timeZone: property.timeZone });
+  const number = state.books.length;
+  const place = { property, unitId: property.unitIds[unit], ...(number % 7 === 5 && { contact: null }) };
+  const { tenant, ...lease } = await givenLease(world, { ...terms, ...place });
+  const book = new Book({
+    ...terms,
+    ...lease,
+    likesAutopay: number % 2 === 0,
+    leavesEarly: number % 4 === 3,
+    timeZone: property.timeZone,
+  });
   state.books.push(book);
+  if (book.depositCents && book.depositPaidBy)
+    book.recorded.push({ id: `${book.leaseId}_held`, keptCents: book.depositCents });
 
-  await addMethod({ ...turn, book, today });
-  await setAutopay({ ...turn, book, today });
+  const settling = { ...turn, book, today };
+  if (tenant) await welcome(settling, tenant);
+  if (tenant && number % 3 === 1) await inviteTenant(settling);
+  for (const payer of book.tenants) await setAutopay({ ...settling, payer });
 }
 
 async function changeRent({ dice, book, today }) {
@@ -59,8 +84,43 @@ async function moveTheEnd({ dice, book, today }) {
   book.endDate = endDate;
 }
 
+async function waiveLateFee({ world, book }) {
+  const fee =
+    book.lateFee &&
+    (await world.read(`leases/${book.leaseId}`)).openInvoices.find(({ kind }) => kind === 'late_fee');
+  if (!fee) return false;
+  await book.landlord.call('leases.waiveLateFee', { leaseId: book.leaseId, invoiceId: fee.id });
+  book.waivedFeeIds.push(fee.id);
+}
+
+/** Some tenants leave without notice, so that a short run sees a settlement too. */
+async function moveOut({ world, dice, book, today }) {
+  const { landlord, leaseId } = book;
+  if (!book.depositCents || book.settlement || today < book.firstDueDate) return false;
+  if (!book.endDate || book.endDate > today) {
+    if (!book.leavesEarly) return false;
+    await landlord.call('leases.end', { leaseId, endDate: today });
+    book.endDate = today;
+  }
+
+  const deductions = Array.from({ length: dice.between(0, 2) }, () => ({
+    label: 'Cleaning',
+    amountCents: dice.between(100, book.depositCents),
+  }));
+  const { depositHeldCents, openInvoices, creditCents } = await world.read(`leases/${leaseId}`);
+  await settleDeposit(world, landlord, { leaseId, deductions });
+
+  const claimedCents =
+    openCentsOf(openInvoices.filter(({ kind }) => kind !== 'deposit')) + sum(deductions, 'amountCents');
+  const appliedCents = Math.min(depositHeldCents, Math.max(claimedCents - creditCents, 0));
+  book.oneOffs.push(...deductions);
+  book.settlement = { appliedCents, returnedCents: depositHeldCents - appliedCents };
+}
+
 export default {
   'move in': { weight: 1, run: (turn) => turn.state.books.length < turn.state.tenants && moveIn(turn) },
   'change the rent': { weight: 1, run: changeRent },
   'end or extend a lease': { weight: 1, run: moveTheEnd },
+  'waive a late fee': { weight: 8, run: waiveLateFee },
+  'settle a deposit': { weight: 12, run: moveOut },
 };

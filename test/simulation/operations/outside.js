@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { changeFees } from '../../../dev/scenarios/payments.js';
+import { refundByLandlord } from '../../../dev/scenarios/records.js';
 import { DAY, replaceSpan, sum } from '../books.js';
+import { together } from './together.js';
 
 const RETURN_WINDOW = 60 * DAY;
 const WEBHOOKS = { normal: 4, duplicate: 1, late: 1, reordered: 1, lost: 2, early: 1 };
@@ -20,7 +23,27 @@ function refund({ processor, dice, now }, { paymentId, payoutCents, refunds }) {
   const leftCents = payoutCents - sum(refunds, 'amountCents');
   const amountCents = dice.pick([leftCents, dice.between(1, leftCents)]);
   return (
-    leftCents > 0 && processor.refund({ paymentId, refundId: `refund-${now}`, amountCents, owedAgain: true })
+    leftCents > 0 &&
+    processor.refundFromDashboard({ paymentId, refundId: `dashboard-${now}`, amountCents, owedAgain: true })
+  );
+}
+
+/** The landlord asks on two phones, sometimes for a cent more than is left. */
+async function refundInTheApp({ world, dice, state }, { paymentId }) {
+  const { leaseId, amountCents: paidCents, refundedCents } = await world.read(`payments/${paymentId}`);
+  const book = state.books.find((other) => other.leaseId === leaseId);
+  const leftCents = paidCents - refundedCents;
+  const amountCents = dice.pick([
+    leftCents,
+    leftCents + 1,
+    dice.between(1, leftCents),
+    dice.between(1, leftCents),
+  ]);
+  const wish = { amountCents, owedAgain: dice.chance(0.5) };
+  const ids = [randomUUID(), randomUUID()];
+  book.refunds.push({ ...wish, ids });
+  await together(ids, (id) =>
+    refundByLandlord(book.landlord, { ...wish, id, leaseId, paymentId, refundedCents }),
   );
 }
 
@@ -64,6 +87,11 @@ export default {
     run: onACharge(['processing', 'succeeded'], bounce),
   },
   'refund at the processor': { weight: 1, canCrash: true, run: onACharge(['succeeded'], refund) },
+  'refund from two phones at once': {
+    weight: 6,
+    canCrash: true,
+    run: onACharge(['succeeded'], refundInTheApp),
+  },
   'change the fees': { weight: 1, run: setFees },
   'pause or resume payouts': { weight: 2, run: togglePayouts },
 };

@@ -1,5 +1,6 @@
 import { givenMethod } from '../../../dev/scenarios/payments.js';
-import { feeUnder, monthsOn } from '../books.js';
+import { feeUnder, monthsOn, openCentsOf, spanAt } from '../books.js';
+import { together } from './together.js';
 
 const METHODS = {
   card: 7,
@@ -11,14 +12,14 @@ const METHODS = {
   returningBank: 1,
 };
 
-export async function addMethod({ world, dice, book, today }) {
+export async function addMethod({ world, dice, payer, today }) {
   const name = dice.weighted(METHODS);
   const [year, month] = monthsOn(today, dice.between(1, 30), 1).split('-');
-  const id = await givenMethod(world, book.tenant, name, { expiry: `${month}/${year}` });
-  book.methods.push({ id, kind: /bank/i.test(name) ? 'bank' : 'card' });
+  const id = await givenMethod(world, payer, name, { expiry: `${month}/${year}` });
+  payer.methods.push({ id, kind: /bank/i.test(name) ? 'bank' : 'card' });
 }
 
-async function preview({ world, dice, book, state }) {
+async function preview({ world, dice, book, payer, state }) {
   const { payableCents } = await world.read(`leases/${book.leaseId}`);
   const amounts = {
     all: payableCents,
@@ -27,27 +28,31 @@ async function preview({ world, dice, book, state }) {
     ahead: Math.max(payableCents, 0) + dice.between(100, book.rentCents),
   };
   const amountCents = amounts[dice.weighted({ all: 4, part: 9, nearlyAll: 2, ahead: 1 })];
-  const method = dice.pick(book.methods);
+  const method = dice.pick(payer.methods);
   if (amountCents < 100 || !method) return null;
 
-  const shown = await book.tenant.call('payments.preview', {
+  const shown = await payer.call('payments.preview', {
     leaseId: book.leaseId,
     methodId: method.id,
     amountCents,
   });
   return {
     ...shown,
+    payer,
     amountCents,
     rightFeeCents: feeUnder(state.feeHistory.at(-1)[method.kind], amountCents),
   };
 }
 
-/** Waits for every confirm, so that none is still running when the next operation starts. */
-async function confirmTogether({ book, dice, processor }, previews) {
+async function confirmTogether({ world, book, dice, processor, now, today }, previews) {
+  if (spanAt(book.rules, now)?.mode === 'full_only' && !book.dueAt.has(now)) {
+    const { openInvoices } = await world.read(`leases/${book.leaseId}`);
+    book.dueAt.set(now, openCentsOf(openInvoices.filter(({ dueDate }) => dueDate <= today)));
+  }
   for (const shown of previews) book.confirmed.set(shown.id, shown);
-  const calls = previews.map(({ id }) => book.tenant.call('payments.confirm', { previewId: id }));
-  await Promise.allSettled(calls);
-  const [{ id }] = await Promise.all(calls);
+  const [{ id }] = await together(previews, (shown) =>
+    shown.payer.call('payments.confirm', { previewId: shown.id }),
+  );
 
   const check = (await processor.getCharge(id))?.nextAction;
   if (check && dice.chance(0.7))
@@ -56,12 +61,14 @@ async function confirmTogether({ book, dice, processor }, previews) {
 
 /** Those who rely on autopay seldom pay by hand. */
 const previewed = (act) => async (turn) => {
-  const shown = (!turn.book.likesAutopay || turn.dice.chance(0.06)) && (await preview(turn));
+  const shown = turn.payer && (!turn.book.likesAutopay || turn.dice.chance(0.06)) && (await preview(turn));
   return shown ? act(turn, shown) : false;
 };
 
+/** The second phone is a roommate's, where there is one. */
 async function payFromTwoPhones(turn, first) {
-  const rivals = [first, (await preview(turn)) ?? first];
+  const payer = turn.book.tenants.find((other) => other !== turn.payer) ?? turn.payer;
+  const rivals = [first, (await preview({ ...turn, payer })) ?? first];
   turn.book.races.push(rivals.map(({ id }) => id));
   await confirmTogether(turn, rivals);
 }
@@ -74,8 +81,13 @@ async function confirmAfterLostReply(turn, shown) {
 }
 
 function confirmOldPreview(turn) {
-  const shown = turn.book.unconfirmed.pop() ?? [...turn.book.confirmed.values()].at(-1);
+  const shown = turn.payer?.unconfirmed.pop() ?? [...turn.book.confirmed.values()].at(-1);
   return shown ? confirmTogether(turn, [shown]) : false;
+}
+
+function askForOutcome({ book }) {
+  const shown = [...book.confirmed.values()].at(-1);
+  return shown ? shown.payer.call('payments.outcome', { paymentId: shown.id }) : false;
 }
 
 export default {
@@ -87,19 +99,20 @@ export default {
   },
   'pay from two phones at once': { weight: 40, canCrash: true, run: previewed(payFromTwoPhones) },
   'lose the reply and confirm again': { weight: 40, canCrash: true, run: previewed(confirmAfterLostReply) },
-  'preview and walk away': { weight: 20, run: previewed(({ book }, shown) => book.unconfirmed.push(shown)) },
+  'preview and walk away': {
+    weight: 20,
+    run: previewed(({ payer }, shown) => payer.unconfirmed.push(shown)),
+  },
   'confirm an old preview': { weight: 8, canCrash: true, run: confirmOldPreview },
   'ask for an outcome': {
     weight: 6,
     canCrash: true,
-    run: ({ book }) =>
-      book.confirmed.size > 0 &&
-      book.tenant.call('payments.outcome', { paymentId: [...book.confirmed.keys()].at(-1) }),
+    run: askForOutcome,
   },
-  'add a method': { weight: 4, run: (turn) => turn.book.methods.length < 4 && addMethod(turn) },
+  'add a method': { weight: 4, run: (turn) => turn.payer?.methods.length < 4 && addMethod(turn) },
   'remove a method': {
     weight: 1,
-    run: ({ book }) =>
-      book.methods.length > 1 && book.tenant.call('methods.remove', { methodId: book.methods.shift().id }),
+    run: ({ payer }) =>
+      payer?.methods.length > 1 && payer.call('methods.remove', { methodId: payer.methods.shift().id }),
   },
 };

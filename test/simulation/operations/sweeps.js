@@ -1,12 +1,13 @@
 import { DAY, localTime, spanAt } from '../books.js';
-import { AFTER_A_RUN, audit } from '../invariants/index.js';
+import { auditRuns } from '../invariants/index.js';
 
-/** The books whose autopay gets its first chance to run in this sweep. */
+/** Each `{ book, payer }` whose autopay gets its first chance to run in this sweep. */
 function dueToRun({ state, now }) {
-  return state.books.filter((book) => {
+  const everyone = state.books.flatMap((book) => book.payers.map((payer) => ({ book, payer })));
+  return everyone.filter(({ book, payer }) => {
     const { date, day, hour } = localTime(now, book.timeZone);
-    if (spanAt(book.mandates, now)?.day !== day || hour < 9 || book.lastChanceToRun === date) return false;
-    book.lastChanceToRun = date;
+    if (spanAt(payer.mandates, now)?.day !== day || hour < 9 || payer.lastChanceToRun === date) return false;
+    payer.lastChanceToRun = date;
     return true;
   });
 }
@@ -17,7 +18,7 @@ const sweeping = (copies) => async (turn) => {
   if (isDown(turn)) return false;
   const due = dueToRun(turn);
   await Promise.all(Array.from({ length: copies }, () => turn.world.backend.sweep()));
-  if (copies === 1 && !turn.crashPoint) await audit(turn, AFTER_A_RUN, due);
+  if (copies === 1 && !turn.crashPoint) await auditRuns(turn, due);
 };
 
 function goDown({ state, dice, now }) {

@@ -7,6 +7,6 @@ test.each([
 ])('the simulation catches a planted %s', async (plant, invariant) => {
   // This operation shows both faults and has no race in it, so the seed alone decides the outcome.
   const weights = { 'lose the reply and confirm again': 1 };
-  const { failure } = await simulate({ seed: 1, operations: 6, days: 2, tenants: 2, weights, plant });
+  const { failure } = await simulate({ seed: 1, operations: 6, days: 2, leases: 2, weights, plant });
   expect(failure?.message).toContain(invariant);
 });

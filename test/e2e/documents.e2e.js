@@ -6,7 +6,7 @@ import { givenLease } from '../../dev/scenarios/leases.js';
 import { givenMethod, givenPaid } from '../../dev/scenarios/payments.js';
 import { expect, goOffline, goOnline, shown, test } from '../support/browser.js';
 import { button } from '../support/controls.js';
-import { downloadFrom, drawnPage, openDocuments, pickFile } from '../support/documents.js';
+import { downloadFrom, drawnPage, openDocuments, pickFile, savedFileCount } from '../support/documents.js';
 import { lockedPdf } from '../support/lockedPdf.js';
 import { pdfPages } from '../support/pdfText.js';
 import { AWKWARD_NAME, expectWholeTable, numberedPayments, PAPERS } from '../support/samplePapers.js';
@@ -16,13 +16,6 @@ const giveShareSheet = (page) =>
     navigator.canShare = () => true;
     navigator.share = async ({ files: [{ name, type, size }] }) =>
       void (window.shared = { name, type, size });
-  });
-
-const savedFileCount = (page) =>
-  page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open('doorsill'));
-    return result(database.transaction('files').objectStore('files').count());
   });
 
 test('acceptance 10: the tenant opens and shares the lease that the landlord uploaded', async ({

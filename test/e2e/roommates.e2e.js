@@ -2,17 +2,10 @@ import { givenMethod, givenPaid } from '../../dev/scenarios/payments.js';
 import { givenRoommate } from '../../dev/scenarios/roommates.js';
 import { expect, shown, test } from '../support/browser.js';
 import { field, openTab, tap } from '../support/controls.js';
+import { savedFileCount } from '../support/documents.js';
 import { confirmButton, givenRentDue } from '../support/paying.js';
 
 const savedText = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-const savedFiles = (page) =>
-  page.evaluate(async () => {
-    const resultOf = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await resultOf(indexedDB.open('doorsill'));
-    return resultOf(database.transaction('files').objectStore('files').getAllKeys());
-  });
 
 test('a pause closes an open Pay screen, and a removed roommate keeps only their receipts', async ({
   world,
@@ -26,8 +19,8 @@ test('a pause closes an open Pay screen, and a removed roommate keeps only their
   const [noor, rosa] = await Promise.all([openApp(roommate), openApp(landlord)]);
 
   await openTab(noor, 'Documents');
-  await tap(noor, /February rent/);
-  await expect.poll(() => savedFiles(noor)).toHaveLength(1);
+  await tap(noor, /February/);
+  await expect.poll(() => savedFileCount(noor)).toBe(1);
   await noor.goto(`/pay/${leaseId}`);
   await expect(confirmButton(noor)).toBeEnabled();
 
@@ -42,7 +35,7 @@ test('a pause closes an open Pay screen, and a removed roommate keeps only their
   await tap(rosa, 'Remove Noor Haddad');
   await tap(rosa, 'Remove tenant');
   await expect.poll(() => savedText(noor)).not.toContain('Maya Okafor');
-  await expect.poll(() => savedFiles(noor)).toEqual([]);
+  await expect.poll(() => savedFileCount(noor)).toBe(0);
   await expect(shown(noor, 'Please bring a check.')).toBeHidden();
 
   await noor.goto('/');

@@ -16,6 +16,7 @@ const { lease } = paperLease({
   names: { rosa: 'Rosa Alvarez', maya: 'Maya Okafor', noor: 'Noor Haddad' },
   inviteStatus: 'accepted',
   propertyName: 'Alder Court',
+  propertyType: 'apartment',
   unitLabel: '2B',
   timeZone: 'America/New_York',
   rentChanges: [],

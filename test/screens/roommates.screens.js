@@ -53,7 +53,7 @@ test('a roommate’s share, and the rules as they see them', async ({ world, ope
   const { landlord, tenant, leaseId, methodIds } = await givenShared(world);
   const page = await openApp(tenant);
   await page.goto(`/leases/${leaseId}`);
-  await shoot(page, 'who-paid', '$300.00 paid of February rent');
+  await shoot(page, 'who-paid', '$300.00 paid toward February rent');
 
   await page.goto(`/autopay/${leaseId}`);
   await tap(page, /The whole rent/);

@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 import { PLANTS } from './faults.js';
 import { simulate } from './simulate.js';
 
-const FULL = { operations: 5000, days: 365, tenants: 60 };
-const SHORT = { operations: 250, days: 60, tenants: 12 };
+const FULL = { operations: 5000, days: 365, leases: 60 };
+const SHORT = { operations: 250, days: 60, leases: 12 };
 const USAGE = `Usage: npm run simulate -- [--seed N] [--short] [--plant ${Object.keys(PLANTS).join('|')}]`;
 
 function readOptions() {
@@ -26,7 +26,7 @@ function readOptions() {
 
 const { seed, short, plant } = readOptions();
 const size = short ? SHORT : FULL;
-console.log(`Seed ${seed}: ${size.operations} operations, ${size.tenants} tenants, about ${size.days} days`);
+console.log(`Seed ${seed}: ${size.operations} operations, ${size.leases} leases, about ${size.days} days`);
 const onProgress = (count) => console.log(`  the books agree after ${count}`);
 const { done, counts, failure } = await simulate({ ...size, seed, plant, onProgress });
 

@@ -15,10 +15,10 @@ const OPERATIONS_PER_CLEAROUT = 100;
 /** Long enough for transfers to clear, and for the last look for a return whose webhook was lost. */
 const QUIET_DAYS = [0.1, 1, 7, 10, 70];
 
-function startSimulation(world, { seed, tenants, plant }) {
+function startSimulation(world, { seed, leases, plant }) {
   const { processor, clock } = world.services;
   const counts = {};
-  const state = { tenants, books: [], feeHistory: [{ ...OPENING_FEES, from: 0, until: Infinity }] };
+  const state = { leases, books: [], feeHistory: [{ ...OPENING_FEES, from: 0, until: Infinity }] };
 
   function count(group, name) {
     counts[group] ??= {};
@@ -105,7 +105,7 @@ export async function simulate({ operations, days, onProgress, weights = WEIGHTS
   let done = 0;
 
   try {
-    for (let index = 0; index < options.tenants * 0.75; index += 1) await moveIn(turnFor('tenant', index));
+    for (let index = 0; index < options.leases * 0.75; index += 1) await moveIn(turnFor('tenant', index));
     for (let draw = 0; done < operations; draw += 1) {
       // No two operations share a moment, so the books can tell which came first.
       wait(1);

@@ -16,3 +16,10 @@ export async function downloadFrom(control) {
 
 /** The text that the viewer has drawn on one page. */
 export const drawnPage = (page, number = 1) => page.locator(`.page[data-page-number="${number}"] .textLayer`);
+
+export const savedFileCount = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('doorsill'));
+    return result(database.transaction('files').objectStore('files').count());
+  });

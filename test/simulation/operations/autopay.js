@@ -3,7 +3,7 @@ import { replaceSpan, spanAt } from '../books.js';
 
 export async function setAutopay({ world, dice, book, payer, state, now, today }) {
   if (!payer || (!book.likesAutopay && dice.chance(0.8))) return false;
-  const { id: methodId, kind } = dice.pick(book.methods);
+  const { id: methodId, kind } = dice.pick(payer.methods);
   const day = dice.pick([
     book.dueDay,
     book.dueDay,

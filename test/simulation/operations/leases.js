@@ -118,7 +118,7 @@ async function moveOut({ world, dice, book, today }) {
 }
 
 export default {
-  'move in': { weight: 1, run: (turn) => turn.state.books.length < turn.state.tenants && moveIn(turn) },
+  'move in': { weight: 1, run: (turn) => turn.state.books.length < turn.state.leases && moveIn(turn) },
   'change the rent': { weight: 1, run: changeRent },
   'end or extend a lease': { weight: 1, run: moveTheEnd },
   'waive a late fee': { weight: 8, run: waiveLateFee },

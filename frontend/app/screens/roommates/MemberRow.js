@@ -1,7 +1,6 @@
 import { paidByCents, sentByCents } from '@doorsill/domain/ledger/contributions.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
-import { StyleSheet } from 'react-native';
-import { Avatar, IconButton, Row, Text } from '../../../src/components';
+import { Avatar, LinkButton, Row, Text } from '../../../src/components';
 import { useTenantRemoval } from '../../../src/hooks/roommates/useRoommates';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { useUid } from '../../../src/hooks/useSession';
@@ -16,7 +15,7 @@ function describeMember(lease, memberId, uid) {
 /** A tenant's part in what is still open. The ledger has the rest. */
 function describePayments(lease, tenantId) {
   const amounts = [
-    ...lease.openInvoices.map((invoice) => [paidByCents(invoice, tenantId), `paid of ${invoice.label}`]),
+    ...lease.openInvoices.map((invoice) => [paidByCents(invoice, tenantId), `paid toward ${invoice.label}`]),
     [sentByCents(lease, tenantId), 'on its way'],
   ];
   return amounts
@@ -28,13 +27,12 @@ function describePayments(lease, tenantId) {
 function RemoveButton({ lease, tenantId }) {
   const [remove, busy] = useTenantRemoval(lease, tenantId);
   return (
-    <IconButton
-      label={`Remove ${lease.names[tenantId]}`}
-      icon="person-remove-outline"
+    <LinkButton
+      label="Remove"
+      aria-label={`Remove ${lease.names[tenantId]}`}
       tone="soft"
       disabled={!useOnline() || busy}
       onPress={remove}
-      style={styles.remove}
     />
   );
 }
@@ -60,5 +58,3 @@ export function MemberRow({ lease, memberId, trailing }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ remove: { marginHorizontal: -8 } });

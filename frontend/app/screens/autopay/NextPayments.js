@@ -3,6 +3,7 @@ import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { LIMITS } from '@doorsill/domain/limits.js';
 import { sumOf } from '@doorsill/domain/money/arithmetic.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
+import { isPaused } from '@doorsill/domain/payments/rule.js';
 import { counted } from '@doorsill/domain/words.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -39,14 +40,17 @@ function LeftToPay({ invoices: [first, ...others], form: { lease, online } }) {
   if (!first) return null;
   const alsoOthers = others.length > 0 ? ` and ${counted(others.length, 'other charge')}` : '';
   const owed = formatMoney(sumOf([first, ...others], ({ amountCents }) => amountCents));
+  const whose = lease.tenantIds.length > 1 ? 'for you or a roommate' : 'yours';
   const params = { leaseId: lease.id, ...(others.length === 0 && { invoiceId: first.id }) };
   return (
     <Banner
       tone="waiting"
       icon="alert-circle-outline"
       title={`Autopay won’t pay ${first.label}${alsoOthers}.`}
-      message={`${owed}, due ${others.length > 0 ? 'from ' : ''}${formatDate(first.dueDate)}, is yours to pay.`}
-      link={{ label: 'Pay it now', disabled: !online, onPress: () => navigate('Pay', params) }}
+      message={`${owed}, due ${others.length > 0 ? 'from ' : ''}${formatDate(first.dueDate)}, is ${whose} to pay.`}
+      link={
+        !isPaused(lease) && { label: 'Pay it now', disabled: !online, onPress: () => navigate('Pay', params) }
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import { invalidInvite } from '@doorsill/domain/invites/validity.js';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { getLinkingURL } from 'expo-linking';
 import { Linking, Platform, Share } from 'react-native';
 import { paperLease } from '../support/paperLease';
 import { lease as parties } from '../support/samplePapers';
@@ -164,7 +165,7 @@ test('each of the landlord’s changes sends what its form holds', async () => {
 });
 
 test('a link that starts the app shows its invite to someone with no account', async () => {
-  Linking.getInitialURL.mockResolvedValueOnce(`doorsill://invite/${CODE}`);
+  getLinkingURL.mockReturnValueOnce(`doorsill://invite/${CODE}`);
   await launchApp({ actions: { 'invites.preview': ({ code }) => code === CODE && offer } });
 
   expect(await screen.findByText('Rosa Alvarez')).toBeOnTheScreen();

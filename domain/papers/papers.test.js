@@ -14,6 +14,8 @@ import { reachesBackThrough } from './yearOfPayments.js';
 
 const textOf = async (printed) => (await paperPages(printed)).join(' ');
 
+const returned = { status: 'failed', failure: { returned: true, failedAt: Date.parse('2027-02-09T15:00Z') } };
+
 test.each(Object.keys(PAPERS))('the %s prints an awkward name as typed, on one page', async (kind) => {
   expect(await paperPages(PAPERS[kind]())).toEqual([expect.stringContaining(AWKWARD_NAME)]);
 });
@@ -32,7 +34,8 @@ describe('a receipt', () => {
     [{ status: 'pending', settledAt: null }, 'Pending This is not proof of payment yet.'],
     [{ status: 'processing', settledAt: null }, 'Processing This is not proof of payment yet.'],
     [{ status: 'failed', settledAt: null }, 'Failed No money or fee was taken.'],
-    [{ status: 'failed', failure: { returned: true } }, 'Returned The bank took this payment back.'],
+    [returned, 'Returned The bank took this payment back.'],
+    [returned, 'Returned Tue, Feb 9, 2027'],
     [{ refundedCents: 50000 }, 'Refunded $500.00'],
     [{ status: 'refunded', refundedCents: 150000 }, 'Refunded $1,500.00'],
   ])('never says paid for %j', async (changes, words) => {

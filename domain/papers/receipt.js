@@ -43,9 +43,10 @@ function chargesOf(payment) {
 }
 
 const IN_THE_APP = {
-  factsOf: ({ status, createdAt, settledAt, timeZone, autopay, methodLabel }) => [
+  factsOf: ({ status, createdAt, settledAt, failure, timeZone, autopay, methodLabel }) => [
     ['Sent', momentIn(createdAt, timeZone)],
     ['Cleared', settledAt && status !== 'failed' && formatMoment(settledAt, 'full', timeZone)],
+    ['Returned', failure?.returned && formatMoment(failure.failedAt, 'full', timeZone)],
     ['Method', autopay ? `${methodLabel}, by autopay` : methodLabel],
   ],
   aboutFee: 'The fee covers payment processing. None of it comes out of the rent.',

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { dueCents } from './amounts.js';
+import { recentDecline, suggestedMethod } from './methods.js';
 import { stepsToward } from './status.js';
 
 const refund = (amountCents) => [{ id: 'refund', amountCents }];
@@ -30,4 +31,13 @@ test('paying one charge takes remainders of rent along, and a remainder alone is
     50050, 200050, 200050,
   ]);
   expect(dueCents({ openInvoices: [rent('jan', 149950)], payableCents: 50 }, null)).toBeNull();
+});
+
+test('a method that was just declined is marked, and suggested only where there is no other', () => {
+  const declined = { id: 'visa', status: 'ready', declinedOn: '2027-02-03' };
+  const other = { id: 'bank', status: 'ready' };
+  expect(recentDecline(declined, '2027-02-03')).toBe('Declined Feb 3');
+  expect(suggestedMethod([declined, other], ['visa'], '2027-02-17')).toBe(other);
+  expect(suggestedMethod([declined], ['visa'], '2027-02-17')).toBe(declined);
+  expect(suggestedMethod([declined, other], ['visa'], '2027-02-18')).toBe(declined);
 });

@@ -28,7 +28,7 @@ test('acceptance 6: autopay on day 5 makes a payment marked autopay on the 5th',
   await expect(shown(page, 'Autopay is on.')).toBeVisible();
   await expect(autopaySwitch(page)).toBeChecked();
   await page.goto('/');
-  await expect(shown(page, '$1,500.00 plus the fee on Feb 5')).toBeVisible();
+  await expect(shown(page, '$1,543.80 on Feb 5, including a $43.80 fee')).toBeVisible();
 
   await world.travelTo('2027-02-05T13:00:00Z', Infinity);
   expect(await world.list('payments')).toEqual([]);
@@ -38,7 +38,7 @@ test('acceptance 6: autopay on day 5 makes a payment marked autopay on the 5th',
   ]);
 
   await expect(page.getByTestId('balance')).toHaveText('$0.00');
-  await expect(shown(page, '$1,500.00 plus the fee on Mar 5')).toBeVisible();
+  await expect(shown(page, '$1,543.80 on Mar 5, including a $43.80 fee')).toBeVisible();
   await page.getByRole('tab', { name: 'Payments' }).click();
   await expect(page.getByRole('button', { name: /DS-.*Succeeded/ })).toContainText('Autopay');
 });

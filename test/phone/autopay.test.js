@@ -27,6 +27,7 @@ const ON_THE_28TH = {
   leaseId: lease.id,
   tenantId: 'maya',
   methodId: method.id,
+  methodKind: method.kind,
   day: 28,
   enabled: true,
   nextRunDate: '2027-02-28',

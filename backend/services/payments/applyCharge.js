@@ -1,8 +1,7 @@
 import { totalCents } from '@doorsill/domain/payments/amounts.js';
-import { failureFor } from '@doorsill/domain/payments/failures.js';
 import { stepsToward } from '@doorsill/domain/payments/status.js';
 import { atomically } from '../atomic.js';
-import { blockMethod } from './methods.js';
+import { noteOutcome } from './methods.js';
 import { takeSteps } from './takeSteps.js';
 
 /** Brings a payment up to the processor's `charge`. It is safe to repeat, and to give an outdated one. */
@@ -19,8 +18,6 @@ export const applyCharge = (context, { id, leaseId }, charge) =>
 
     const answered = { ...stored, processorIntentId: charge.id, nextAction: null };
     const payment = await takeSteps(work, context, { payment: answered, lease, steps, charge });
-    if (payment.failure && failureFor(payment.failure.code).revokesMandate) {
-      await blockMethod(work, context, payment.methodId);
-    }
+    if (payment.status !== stored.status) await noteOutcome(work, context, payment);
     return payment;
   });

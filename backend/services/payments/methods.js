@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { dateAt } from '@doorsill/domain/calendar/format.js';
+import { failureFor } from '@doorsill/domain/payments/failures.js';
 import { METHOD_PROBLEMS, methodProblem } from '@doorsill/domain/payments/methods.js';
 import { invalidField, notFound } from '@doorsill/domain/refusal.js';
 import { atomically } from '../atomic.js';
@@ -46,8 +48,20 @@ export const syncMethod = (context, processorMethodId) =>
   });
 
 /** The bank has withdrawn its leave to charge this method. */
-export async function blockMethod(work, context, methodId) {
+async function blockMethod(work, context, methodId) {
   const path = `paymentMethods/${methodId}`;
   if (await work.get(path)) work.update(path, { status: 'blocked' });
   await stopAutopay(work, context, { methodId }, 'mandate_revoked');
+}
+
+/** Carries a payment's outcome over to its method: a block, a decline, or the success that clears one. */
+export async function noteOutcome(work, context, { methodId, status, failure, timeZone }) {
+  const { revokesMandate, isDecline } = failure ? failureFor(failure.code) : {};
+  if (revokesMandate) await blockMethod(work, context, methodId);
+  if (!isDecline && status !== 'succeeded') return;
+
+  const path = `paymentMethods/${methodId}`;
+  const method = await work.get(path);
+  const declinedOn = isDecline ? dateAt(context.now, timeZone) : null;
+  if (method && (method.declinedOn ?? null) !== declinedOn) work.update(path, { declinedOn });
 }

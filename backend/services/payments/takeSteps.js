@@ -3,9 +3,9 @@ import { invoicesPaidBy, postToLedger } from '../ledger/postToLedger.js';
 import { readRecord } from '../records.js';
 import { announceStep } from './announceStep.js';
 
-const failed = ({ status, failureCode }) => ({
+const failed = ({ status, failureCode }, failedAt) => ({
   status: 'failed',
-  failure: { code: failureCode, returned: status === 'returned' },
+  failure: { code: failureCode, returned: status === 'returned', failedAt },
 });
 
 const succeeded = ({ allocations }, settledAt) => ({
@@ -24,13 +24,13 @@ const STEPS = {
     const { date, note, methodKind: method, methodLabel: label } = payment;
     return succeeded(journal.settle(payment, { date, note, method, label }), payment.createdAt);
   },
-  fail({ journal, payment, charge }) {
+  fail({ journal, payment, charge, now }) {
     journal.release(payment.id);
-    return failed(charge);
+    return failed(charge, now);
   },
-  return({ journal, payment, charge }) {
+  return({ journal, payment, charge, now }) {
     journal.returnPayment(payment);
-    return failed(charge);
+    return failed(charge, now);
   },
   reverse({ journal, payment, step: { reason }, now }) {
     journal.reverse(payment, { note: reason });

@@ -35,4 +35,7 @@ export const STATUSES = {
   },
 };
 
-export const paymentLook = ({ status, reversal }) => STATUSES.payment[reversal ? 'reversed' : status];
+export function paymentLook({ status, reversal, failure }) {
+  if (reversal) return STATUSES.payment.reversed;
+  return STATUSES.payment[failure?.returned ? 'returned' : status];
+}

@@ -149,3 +149,16 @@ test('a part refund and then a return reverse the payment once; a full refund en
   expect(await rent.payment(second)).toMatchObject({ status: 'refunded', refundedCents: 150000 });
   expect([await collected(rent), (await rent.lease()).balanceCents]).toEqual([0, 0]);
 });
+
+test('a failure is dated, and marks its method until a payment by it succeeds', async () => {
+  const rent = await renting('bank');
+  const method = () => rent.world.read(`paymentMethods/${rent.methodId}`);
+  const id = await rent.pay();
+  rent.wait(2 * DAY);
+  await failPayment(rent.world, id);
+  expect((await rent.payment(id)).failure.failedAt).toBe(rent.world.services.clock.now());
+  expect(await method()).toMatchObject({ status: 'ready', declinedOn: '2027-01-17' });
+
+  await settlePayment(rent.world, await rent.pay());
+  expect(await method()).toMatchObject({ declinedOn: null });
+});

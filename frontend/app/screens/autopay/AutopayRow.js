@@ -1,4 +1,5 @@
 import { nextCharges } from '@doorsill/domain/autopay/charges.js';
+import { withFee } from '@doorsill/domain/autopay/pricing.js';
 import { STOP_REASONS, stoppedByItself } from '@doorsill/domain/autopay/stopReasons.js';
 import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
@@ -7,12 +8,13 @@ import { Row } from '../../../src/components';
 import { useAutopay } from '../../../src/hooks/autopay/useAutopay';
 import { useToday } from '../../../src/hooks/useClock';
 
-function describeNext(next, today) {
+function describeNext(next, { methodKind, authorization }, today) {
   if (!next) return 'It has no more rent to pay';
   if (next.skipped) return `${next.label} is skipped: pay it yourself`;
   if (next.blockedBy) return `Your landlord’s rule keeps it from paying ${next.label}`;
   const when = next.runDate === today ? 'today' : `on ${formatDate(next.runDate)}`;
-  return `${formatMoney(next.amountCents)} plus the fee ${when}`;
+  const { totalCents, feeCents } = withFee(next, methodKind, [authorization.feeSchedule]);
+  return `${formatMoney(totalCents)} ${when}, including a ${formatMoney(feeCents)} fee`;
 }
 
 function summarise({ data: autopay, error }, lease, today) {
@@ -20,7 +22,7 @@ function summarise({ data: autopay, error }, lease, today) {
     return { title: 'Autopay', detail: error ? 'We couldn’t check it' : 'Checking…' };
   if (autopay?.enabled) {
     const [next] = nextCharges(lease, autopay, today);
-    const detail = describeNext(next, today);
+    const detail = describeNext(next, autopay, today);
     if (next?.blockedBy) return { tone: 'waiting', title: 'Autopay is on hold', detail };
     return { tone: 'good', title: autopay.shareCents ? 'Autopay pays your share' : 'Autopay is on', detail };
   }

@@ -1,6 +1,6 @@
 import { Row, RowCard, SwitchRow } from '../../../src/components';
 import { METHOD_KINDS } from '../../../src/config/methodKinds';
-import { describeFee, useMethodPicker, useTurnOff } from '../../../src/hooks/autopay/useAutopayControls';
+import { describeMethod, useMethodPicker, useTurnOff } from '../../../src/hooks/autopay/useAutopayControls';
 import { AutopayAmount } from './AutopayAmount';
 
 const NO_METHOD = { icon: 'add', title: 'Choose how to pay', detail: 'A bank account or a card' };
@@ -12,7 +12,7 @@ export function AutopaySwitch({ form, onTurnOn }) {
   const [pickMethod] = useMethodPicker(form);
   const turnOn = method ? onTurnOn : pickMethod;
   const methodRow = method
-    ? { icon: METHOD_KINDS[method.kind].icon, title: method.label, detail: describeFee(method, form) }
+    ? { icon: METHOD_KINDS[method.kind].icon, title: method.label, detail: describeMethod(method, form) }
     : NO_METHOD;
 
   return (

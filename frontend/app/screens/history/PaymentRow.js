@@ -7,8 +7,8 @@ import { methodIcon } from '../../../src/config/methodKinds';
 import { paymentLook } from '../../../src/config/statuses';
 import { useCurrentLease } from '../../../src/hooks/useLease';
 
-function describeFee({ status, feeCents }) {
-  if (status === 'failed') return 'no fee taken';
+function describeFee({ status, failure, feeCents }) {
+  if (status === 'failed') return failure?.returned ? 'fee returned' : 'no fee taken';
   return feeCents > 0 ? `fee ${formatMoney(feeCents)}` : 'no fee';
 }
 

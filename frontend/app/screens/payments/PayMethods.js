@@ -1,12 +1,14 @@
 import { formatMoney } from '@doorsill/domain/money/format.js';
+import { recentDecline } from '@doorsill/domain/payments/methods.js';
 import { Banner, Icon, Row, RowCard, Section } from '../../../src/components';
 import { METHOD_KINDS } from '../../../src/config/methodKinds';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { MethodChoice } from './MethodChoice';
 
-function describeCost(kind, quote) {
+function describeCost(kind, quote, declined) {
   const { name, speed } = METHOD_KINDS[kind];
-  return `${quote ? `Fee ${formatMoney(quote.fees[kind])}` : name} · ${speed}`;
+  const cost = quote ? `Fee ${formatMoney(quote.fees[kind])}` : name;
+  return declined ? cost : `${cost} · ${speed}`;
 }
 
 function Saving({ fees, kind }) {
@@ -58,7 +60,7 @@ export function PayMethods({ form, methods }) {
               key={method.id}
               method={method}
               timeZone={form.lease.timeZone}
-              detail={describeCost(method.kind, quote)}
+              detail={describeCost(method.kind, quote, recentDecline(method, form.today))}
               chosen={method.id === form.method?.id}
               disabled={form.sending}
               onChoose={() => form.chooseMethod(method.id)}

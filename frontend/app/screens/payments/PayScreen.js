@@ -7,6 +7,7 @@ import { useMethods } from '../../../src/hooks/payments/useMethods';
 import { usePayForm } from '../../../src/hooks/payments/usePayForm';
 import { useLease } from '../../../src/hooks/useLease';
 import { joinRecords } from '../../../src/hooks/useRecords';
+import { AutopayNotice } from './AutopayNotice';
 import { PayAmount } from './PayAmount';
 import { closedViewFor } from './PayClosed';
 import { PayFooter } from './PayFooter';
@@ -45,6 +46,7 @@ function PayForm({ navigation, ...subject }) {
         />
       )}
       <PaymentRuleNotice lease={lease} />
+      <AutopayNotice form={form} />
       <PayAmount amount={form.amount} lease={lease} sending={form.sending} />
       <PayMethods form={form} methods={subject.methods} />
       <PayTotal form={form} />

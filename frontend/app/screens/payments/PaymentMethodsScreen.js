@@ -1,4 +1,4 @@
-import { methodProblem } from '@doorsill/domain/payments/methods.js';
+import { methodProblem, recentDecline } from '@doorsill/domain/payments/methods.js';
 import { StyleSheet, View } from 'react-native';
 import {
   Banner,
@@ -16,7 +16,7 @@ import { useMethodMenu } from '../../../src/hooks/payments/useMethodMenu';
 import { useAddMethod, useMethods } from '../../../src/hooks/payments/useMethods';
 import { useToday } from '../../../src/hooks/useClock';
 import { useOnline } from '../../../src/hooks/useOnline';
-import { ProblemChip } from './MethodChoice';
+import { DeclineChip, ProblemChip } from './MethodChoice';
 
 const FUNDING = { debit: 'Debit card', credit: 'Credit card' };
 
@@ -32,7 +32,9 @@ function MethodList({ methods }) {
 
   function rowFor(method) {
     const problem = methodProblem(method, today);
+    const decline = !problem && recentDecline(method, today);
     const chips = [
+      decline && <DeclineChip key="decline" label={decline} />,
       problem && <ProblemChip key="problem" problem={problem} />,
       !problem && method.id === menu.defaultMethodId && <Chip key="default" label="Default" icon="star" />,
       menu.paysAutopay(method) && <Chip key="autopay" label="Autopay" tone="good" icon="repeat" />,

@@ -1,4 +1,5 @@
 import { formatMoment } from '@doorsill/domain/calendar/format.js';
+import { formatMoney } from '@doorsill/domain/money/format.js';
 import { creditOf, totalCents } from '@doorsill/domain/payments/amounts.js';
 import { placeOf } from '@doorsill/domain/words.js';
 import { Animated, StyleSheet, View } from 'react-native';
@@ -68,7 +69,7 @@ export function Covers({ payment }) {
 }
 
 export function ReceiptDetails({ payment }) {
-  const { status, settledAt, createdAt, refundedCents, timeZone } = payment;
+  const { status, settledAt, createdAt, refundedCents, timeZone, failure } = payment;
   const day = (moment) => formatMoment(moment, 'medium', timeZone);
   const isSplit = payment.allocations.length + (creditOf(payment) > 0) > 1;
   const failed = status === 'failed';
@@ -87,9 +88,13 @@ export function ReceiptDetails({ payment }) {
         {!failed && Boolean(settledAt) && day(settledAt) !== day(createdAt) && (
           <Fact label="Cleared" value={day(settledAt)} />
         )}
+        {failure?.returned && <Fact label="Returned on" value={day(failure.failedAt)} />}
         <Fact label="Amount" cents={payment.amountCents} />
         {failed ? (
-          <Fact label="Fee" value={payment.failure?.returned ? 'Returned with it' : 'None taken'} />
+          <Fact
+            label="Fee"
+            value={failure?.returned ? `${formatMoney(payment.feeCents)}, returned` : 'None taken'}
+          />
         ) : (
           <Fact label="Fee" cents={payment.feeCents} />
         )}

@@ -1,6 +1,6 @@
 import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
-import { METHOD_PROBLEMS, methodProblem } from '@doorsill/domain/payments/methods.js';
+import { METHOD_PROBLEMS, methodProblem, recentDecline } from '@doorsill/domain/payments/methods.js';
 import { METHOD_KINDS } from '../../config/methodKinds';
 import { choose, confirm } from '../../context/dialogs';
 import { toast } from '../../context/toast';
@@ -41,11 +41,14 @@ export const useSkip = ({ lease, quote }) =>
   });
 
 /** The fee on a month's rent by `method`. The method in force keeps the fee that was agreed, if that is lower. */
-export function describeFee(method, { quote: { latest }, autopay }) {
+function describeFee(method, { quote: { latest }, autopay }) {
   if (!latest) return METHOD_KINDS[method.kind].name;
   const isAgreed = latest.inForce && method.id === autopay?.methodId;
   return `Fee ${formatMoney(isAgreed ? latest.monthly.feeCents : latest.fees[method.kind])} per payment`;
 }
+
+export const describeMethod = (method, form) =>
+  [recentDecline(method, form.today), describeFee(method, form)].filter(Boolean).join(' · ');
 
 /** `[pick, busy]`. Offers the saved methods, or goes straight to adding one where none can be used. */
 export function useMethodPicker(form) {
@@ -59,7 +62,7 @@ export function useMethodPicker(form) {
       value: method.id,
       label: method.label,
       icon: METHOD_KINDS[method.kind].icon,
-      detail: METHOD_PROBLEMS[problemOf(method)]?.label ?? describeFee(method, form),
+      detail: METHOD_PROBLEMS[problemOf(method)]?.label ?? describeMethod(method, form),
     }));
     const answer = await choose({ title: 'Pay with', options: [...options, ADD], selected: form.method?.id });
     if (answer === ADD.value) return add();

@@ -1,5 +1,5 @@
 import { isInForce } from '@doorsill/domain/autopay/quote.js';
-import { preferredMethod } from '@doorsill/domain/payments/methods.js';
+import { suggestedMethod } from '@doorsill/domain/payments/methods.js';
 import { autopayChoice } from '@doorsill/domain/schemas/autopay.js';
 import { useWatch } from 'react-hook-form';
 import { toast } from '../../context/toast';
@@ -23,7 +23,7 @@ export function useAutopayForm({ lease, autopay, methods }) {
 
   const isOn = Boolean(autopay?.enabled);
   const methodWith = (methodId) => methods.find(({ id }) => id === methodId);
-  const suggested = preferredMethod(methods, [autopay?.methodId, defaultMethodId], today);
+  const suggested = suggestedMethod(methods, [autopay?.methodId, defaultMethodId], today);
   const standing = {
     methodId: isOn ? autopay.methodId : suggested?.id,
     day: autopay?.day ?? lease.dueDay,

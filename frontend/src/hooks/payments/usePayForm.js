@@ -1,5 +1,5 @@
 import { canTakePayment } from '@doorsill/domain/payments/amounts.js';
-import { preferredMethod } from '@doorsill/domain/payments/methods.js';
+import { preferredMethod, suggestedMethod } from '@doorsill/domain/payments/methods.js';
 import { isPaused } from '@doorsill/domain/payments/rule.js';
 import { useState } from 'react';
 import { confirmPayment } from '../../stores/payments/attempts';
@@ -39,7 +39,8 @@ export function usePayForm({ lease: liveLease, methods, invoiceId: openedFrom })
   }
 
   const [chosenId, chooseMethod] = useState(null);
-  const method = preferredMethod(methods, [chosenId, useProfile()?.defaultMethodId], today);
+  const suggested = suggestedMethod(methods, [useProfile()?.defaultMethodId], today);
+  const method = preferredMethod(methods, [chosenId, suggested?.id], today);
   const [add, adding] = useAddMethod();
   async function addMethod(kind) {
     const added = await add(kind);
@@ -59,6 +60,8 @@ export function usePayForm({ lease: liveLease, methods, invoiceId: openedFrom })
 
   return {
     lease,
+    invoiceId,
+    today,
     amount,
     fees,
     method,

@@ -5,6 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
 import { connectionStore } from '../../frontend/src/stores/connection';
 import { noReply } from '../../frontend/src/utils/errors';
+import { paperLease } from '../support/paperLease';
 import { lease as sampleLease, payment as samplePayment } from '../support/samplePapers';
 import { adapters } from './support/adapters';
 import { server } from './support/fakeServer';
@@ -161,4 +162,48 @@ test('a landlord opens the processor’s sheet from Payouts', async () => {
   await openScreen('Payouts');
   await press('Update your details');
   expect(gateway.setUpPayouts).toHaveBeenCalledTimes(1);
+});
+
+test('a method that was just declined is marked and passed over, but can still be chosen', async () => {
+  await openPay();
+  const declined = { ...records['paymentMethods/card'], declinedOn: '2027-01-29' };
+  await act(async () => server.put('paymentMethods/card', declined));
+  await screen.findByLabelText('Confirm and pay $1,505.00');
+  expect(screen.getByText('Declined Jan 29')).toBeOnTheScreen();
+  expect(screen.queryByText(/clears today/)).toBeNull();
+
+  fireEvent.press(screen.getByText('Visa •• 4242'));
+  expect(await screen.findByLabelText('Confirm and pay $1,543.80')).toBeEnabled();
+});
+
+test('home gives autopay’s total, Pay says that it is coming, and both stop with the rent', async () => {
+  const autopay = {
+    leaseId: 'lease',
+    tenantId: 'maya',
+    methodKind: 'card',
+    enabled: true,
+    nextRunDate: '2027-02-01',
+    triedPeriods: [],
+    authorization: { feeSchedule: STANDARD_FEES },
+  };
+  const lease = { ...sampleLease, ...paperLease({ id: 'lease', rentChanges: [] }).lease };
+  Object.assign(gateway, { previewFee });
+  await launchApp({ uid: 'maya', records: { ...records, 'leases/lease': lease, 'autopays/own': autopay } });
+  await screen.findByText('$1,543.80 on Feb 1, including a $43.80 fee');
+  await press('Pay now');
+  await screen.findByText('Autopay will pay February rent on Feb 1.');
+
+  await press('Back');
+  const paidUp = { openInvoices: [], balanceCents: 0, payableCents: 0 };
+  await act(async () => server.put('leases/lease', { ...lease, ...paidUp, endDate: '2027-02-28' }));
+  expect(screen.queryByText(/Autopay|Never miss a due date/)).toBeNull();
+});
+
+test('a returned payment says so, with its day and its fee', async () => {
+  const failure = { code: 'unauthorized', returned: true, failedAt: Date.parse('2027-02-09T15:00Z') };
+  const returned = { ...payment, status: 'failed', feeCents: 500, failure };
+  await launchApp({ uid: 'maya', records: { ...records, [`payments/${payment.id}`]: returned } });
+  await openScreen('Receipt', { paymentId: payment.id });
+  for (const words of ['Returned', 'Feb 9, 2027', '$5.00, returned'])
+    expect(await screen.findByText(words)).toBeOnTheScreen();
 });

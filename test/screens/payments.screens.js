@@ -1,3 +1,4 @@
+import { givenAutopay } from '../../dev/scenarios/autopay.js';
 import {
   changeFees,
   failPayment,
@@ -66,6 +67,28 @@ test('paying', async ({ world, openApp }) => {
   await captureWith(page, 'You’re a month ahead', 'pay/month-ahead');
 });
 
+test('paying after a decline, with autopay on', async ({ world, openApp }) => {
+  const { tenant, leaseId, methodIds } = await givenRentDue(world, ['declinedCard', 'bank']);
+  await pay(world, tenant, { leaseId, methodId: methodIds.declinedCard });
+  await givenAutopay(world, tenant, { leaseId, methodId: methodIds.bank, day: 1 });
+  const page = await openApp(tenant, QUIET);
+  await button(page, 'Pay now').click();
+  await captureWith(page, 'Confirm and pay $1,505.00', 'pay/after-decline');
+});
+
+test('credit that no rent will use', async ({ world, openApp }) => {
+  const { tenant, landlord, leaseId, methodIds } = await givenRentDue(world, ['bank']);
+  await givenPaid(world, tenant, { leaseId, methodId: methodIds.bank, amountCents: 200000 });
+  await captureWith(await openApp(tenant, QUIET), 'after your $500.00 credit', 'home/credit');
+
+  await world.db.doc(`leases/${leaseId}`).update({ endDate: '2027-02-28' });
+  const page = await openApp(landlord, QUIET);
+  await page.goto(`/leases/${leaseId}`);
+  await captureWith(page, 'Refund it', 'leases/credit-to-return');
+  await button(page, 'Refund it').click();
+  await expect(page).toHaveURL(/entries/);
+});
+
 test('methods', async ({ world, openApp }) => {
   const { tenant, leaseId } = await givenRentDue(world, []);
   const page = await openApp(tenant, QUIET);
@@ -116,6 +139,7 @@ test('receipts', async ({ world, openApp }) => {
   await captureWith(page, 'on its way', 'receipt/processing');
   await settlePayment(world, transfer);
   await captureWith(page, 'February rent is paid', 'receipt/paid');
+  await button(page, 'Copy confirmation number').click();
   await failPayment(world, transfer);
   await captureWith(page, 'returned this payment', 'receipt/returned');
 

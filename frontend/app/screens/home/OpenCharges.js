@@ -1,13 +1,7 @@
-import { formatDate } from '@doorsill/domain/calendar/format.js';
-import { isRent, unpaidCents } from '@doorsill/domain/ledger/invoices.js';
-import { formatMoney } from '@doorsill/domain/money/format.js';
+import { isRent, uncoveredCents } from '@doorsill/domain/ledger/invoices.js';
 import { useNavigation } from '@react-navigation/native';
 import { Row, RowCard, Section } from '../../../src/components';
-
-function describe(invoice) {
-  const amount = `${formatMoney(unpaidCents(invoice))}${invoice.paidCents > 0 ? ' left' : ''}`;
-  return `${amount} · due ${formatDate(invoice.dueDate)}`;
-}
+import { describeOpenCharge } from './chargeWords';
 
 export function OpenCharges({ lease }) {
   const { navigate } = useNavigation();
@@ -19,9 +13,9 @@ export function OpenCharges({ lease }) {
           <Row
             key={invoice.id}
             icon={isRent(invoice) ? 'receipt-outline' : 'pricetag-outline'}
-            tone="waiting"
+            tone={uncoveredCents(invoice) > 0 ? 'waiting' : 'underWay'}
             title={invoice.label}
-            detail={describe(invoice)}
+            detail={describeOpenCharge(invoice)}
             onPress={() => navigate('Invoice', { invoiceId: invoice.id })}
           />
         ))}

@@ -1,5 +1,5 @@
-import { formatDate } from '@doorsill/domain/calendar/format.js';
 import { upcomingRent } from '@doorsill/domain/leases/rentSchedule.js';
+import { isRent, needsPayment } from '@doorsill/domain/ledger/invoices.js';
 import { formatMoney } from '@doorsill/domain/money/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Loaded, Row, RowCard, Screen } from '../../../src/components';
@@ -9,6 +9,7 @@ import { PushPrompt } from '../notices/PushPrompt';
 import { PaymentRuleNotice } from '../payments/PaymentRuleNotice';
 import { UnconfirmedPayment } from '../payments/UnconfirmedPayment';
 import { BalanceBlock } from './BalanceBlock';
+import { describeUpcoming } from './chargeWords';
 import { OpenCharges } from './OpenCharges';
 import { RecentPayments } from './RecentPayments';
 
@@ -19,25 +20,24 @@ function UpcomingRow({ lease }) {
     <Row
       icon="calendar-outline"
       title={next ? `Upcoming: ${next.label}` : 'Your lease'}
-      detail={
-        next
-          ? `${formatMoney(next.amountCents)} due ${formatDate(next.dueDate)}`
-          : 'Its terms, and every charge and payment'
-      }
+      detail={next ? describeUpcoming(next, lease) : 'Its terms, and every charge and payment'}
       onPress={() => navigate('Lease', { leaseId: lease.id })}
     />
   );
 }
 
+const isRentToPay = (invoice) => isRent(invoice) && needsPayment(invoice);
+
 function LeaseOverview({ lease }) {
+  const hasRentLeft = Boolean(upcomingRent(lease)) || lease.openInvoices.some(isRentToPay);
   return (
     <>
       <UnconfirmedPayment lease={lease} />
       <BalanceBlock lease={lease} />
       <PaymentRuleNotice lease={lease} />
-      <PushPrompt hasLease />
+      {hasRentLeft && <PushPrompt />}
       <RowCard>
-        {(lease.status === 'active' || lease.balanceCents > 0) && <AutopayRow lease={lease} />}
+        {hasRentLeft && <AutopayRow lease={lease} />}
         <UpcomingRow lease={lease} />
         {lease.depositHeldCents > 0 && (
           <Row

@@ -17,7 +17,7 @@ function Overview({ books, setup }) {
       {setup.hasTenant && <PayoutNotice />}
       <MonthBlock books={books} />
       {!setup.hasTenant && <Checklist setup={setup} />}
-      <PushPrompt hasLease />
+      <PushPrompt />
       <LateLeases books={books} />
       <OpenRequests />
       <RentChart books={books} />

@@ -10,6 +10,7 @@ import { useOnline } from '../../../src/hooks/useOnline';
 import { useUid } from '../../../src/hooks/useSession';
 import { LeaseDocuments } from '../documents/LeaseDocuments';
 import { PaymentRuleNotice } from '../payments/PaymentRuleNotice';
+import { CreditToReturn } from './CreditToReturn';
 import { LeaseBalance } from './LeaseBalance';
 import { LeaseDeposit } from './LeaseDeposit';
 import { LeasePeople } from './LeasePeople';
@@ -80,6 +81,7 @@ export function LeaseScreen({ route }) {
         {() => (
           <>
             <LeaseBalance lease={lease} />
+            <CreditToReturn lease={lease} />
             <PaymentRuleNotice lease={lease} />
             <LeasePeople lease={lease} />
             <LeaseDeposit lease={lease} />

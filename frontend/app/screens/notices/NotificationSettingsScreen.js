@@ -35,7 +35,7 @@ export function NotificationSettingsScreen() {
 
   return (
     <Screen title="Notifications" offlineNote="Changing these needs a connection.">
-      <PushPrompt hasLease />
+      <PushPrompt />
       <Loaded from={preferences} what="your choices" rows={TOPICS.length}>
         {() => (
           <>

@@ -16,8 +16,8 @@ const WORDS = {
   },
 };
 
-/** Gives the reason before the system asks, once there is a lease to be told about. After a refusal it is a banner. */
-export function PushPrompt({ hasLease }) {
+/** Gives the reason before the system asks. After a refusal it is a banner. */
+export function PushPrompt() {
   const { status, canAsk, turnOn, busy, decline } = usePushPermission();
   const words = WORDS[useRole()];
 
@@ -32,7 +32,7 @@ export function PushPrompt({ hasLease }) {
       />
     );
   }
-  if (status !== 'unasked' || !hasLease) return null;
+  if (status !== 'unasked') return null;
 
   return (
     <Card>

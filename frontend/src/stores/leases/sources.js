@@ -1,4 +1,4 @@
-const PAGE_SIZE = 20;
+import { PAGE_SIZE } from '../../config/paging';
 
 const ledger = (leaseId) => ({
   collection: 'ledger',
@@ -41,3 +41,13 @@ export const invitesOfLease = (lease) => ({
 });
 
 export const inviteById = (inviteId) => ({ doc: `invites/${inviteId}` });
+
+export const entryOfPayment = (leaseId, paymentId) => ({
+  collection: 'ledger',
+  where: [
+    ['leaseId', '==', leaseId],
+    ['paymentId', '==', paymentId],
+    ['type', '==', 'payment'],
+  ],
+  limit: 1,
+});

@@ -1,0 +1,2 @@
+/** How many rows a list reads at a time. */
+export const PAGE_SIZE = 20;

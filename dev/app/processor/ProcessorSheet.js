@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, Text, View } from 'react-native';
+import { Modal, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { AboveKeyboard } from '../../../frontend/src/components/AboveKeyboard';
+import { useCloseWithScreen } from '../../../frontend/src/hooks/useCloseWithScreen';
 import { FORMS } from './forms.js';
 import { look, SheetButton } from './look.js';
 import { SheetForm } from './SheetForm.js';
@@ -27,6 +29,7 @@ function OpenSheet({ request }) {
   const [formName, setFormName] = useState(request.form);
   const form = FORMS[formName];
   const close = () => request.finish(null);
+  useCloseWithScreen(true, close);
 
   return (
     <Modal
@@ -36,7 +39,7 @@ function OpenSheet({ request }) {
       aria-label="Test processor"
       onRequestClose={close}
     >
-      <KeyboardAvoidingView behavior="padding" style={[look.scrim, { paddingTop: insets.top + 24 }]}>
+      <AboveKeyboard style={[look.scrim, { paddingTop: insets.top + 24 }]}>
         <View style={look.sheet}>
           <View style={look.bar}>
             <Text style={look.brand}>Test processor · secure sheet</Text>
@@ -68,7 +71,7 @@ function OpenSheet({ request }) {
             <SheetForm key={formName} form={form} request={request} onDone={request.finish} />
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

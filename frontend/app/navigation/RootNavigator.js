@@ -1,8 +1,9 @@
-import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { container } from '../../src/context/navigation';
 import { usePalette } from '../../src/context/theme';
 import { useDestination } from '../../src/hooks/useDestination';
 import { useSessionPhase, useUid } from '../../src/hooks/useSession';
@@ -16,7 +17,6 @@ import { TAB_ICONS } from './tabs';
 if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
-const container = createNavigationContainerRef();
 
 function open({ screen, params }) {
   if (screen in TAB_ICONS) container.navigate('Tabs', { screen, params }, { pop: true });

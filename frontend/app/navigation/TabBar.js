@@ -3,6 +3,7 @@ import { CountBadge, Icon, Text, Touchable, withUnread } from '../../src/compone
 import { RADIUS } from '../../src/config/theme';
 import { makeStyles } from '../../src/context/theme';
 import { useUnreadThreads } from '../../src/hooks/messages/useUnreadThreads';
+import { useJustUncovered } from '../../src/hooks/useJustUncovered';
 import { TAB_ICONS } from './tabs';
 
 function TabIcon({ name, chosen, count }) {
@@ -29,8 +30,13 @@ function TabIcon({ name, chosen, count }) {
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const unread = { Messages: useUnreadThreads() };
+  // A screen's main button lies over the tabs, so a double tap on one that closes its screen would land here.
+  const ignoresTaps = useJustUncovered();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, ignoresTaps && styles.untouchable, { paddingBottom: Math.max(insets.bottom, 8) }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const chosen = index === state.index;
         return (
@@ -69,6 +75,7 @@ const useStyles = makeStyles((palette) => ({
     borderTopColor: palette.cardEdge,
     backgroundColor: palette.card,
   },
+  untouchable: { pointerEvents: 'none' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 3, paddingTop: 9 },
   pill: { ...centred, width: 48, height: 30 },
   chosenPill: { backgroundColor: palette.brandTint },

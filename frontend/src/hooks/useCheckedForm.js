@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { confirm } from '../context/dialogs';
 import { messageFor } from '../utils/errors';
+import { useAskBeforeUnload } from './useAskBeforeUnload';
 import { useTask } from './useTask';
 
 const LEAVE_QUESTION = {
@@ -25,7 +26,9 @@ export function useCheckedForm({ schema, defaultValues, onSubmit, askBeforeLeavi
   const { isDirty, errors } = form.formState;
   const submitting = useRef(false);
 
-  usePreventRemove(askBeforeLeaving && isDirty, async ({ data }) => {
+  const isUnsaved = askBeforeLeaving && isDirty;
+  useAskBeforeUnload(isUnsaved);
+  usePreventRemove(isUnsaved, async ({ data }) => {
     if (submitting.current || (await confirm(LEAVE_QUESTION))) navigation.dispatch(data.action);
   });
 

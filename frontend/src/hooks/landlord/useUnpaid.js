@@ -1,4 +1,5 @@
 import { HOUR } from '@doorsill/domain/durations.js';
+import { PAGE_SIZE } from '../../config/paging';
 import {
   lateCount,
   leasesByLateness,
@@ -24,7 +25,7 @@ function onlyLate(result, now) {
 /** The leases or invoices behind one of home's figures. */
 export function useUnpaidList(books, list) {
   const now = useNow();
-  const result = useRecords({ ...SOURCES[list](books), pageSize: 20 });
+  const result = useRecords({ ...SOURCES[list](books), pageSize: PAGE_SIZE });
   return list === 'late' ? onlyLate(result, now) : result;
 }
 

@@ -1,4 +1,5 @@
 import { hasEveryWord } from '@doorsill/domain/properties/names.js';
+import { PAGE_SIZE } from '../../config/paging';
 import { useRecords } from '../useRecords';
 
 /**
@@ -7,7 +8,7 @@ import { useRecords } from '../useRecords';
  */
 export function useSearched(source, search, textOf) {
   const searching = search.trim() !== '';
-  const paged = useRecords({ ...source, pageSize: 20 });
+  const paged = useRecords({ ...source, pageSize: PAGE_SIZE });
   const whole = useRecords(searching && paged.hasMore ? source : null);
   if (!searching) return paged;
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { newestRequest, requestCount, requestList } from '../../stores/repairs/sources';
 import { useOutbox } from '../outbox/useOutbox';
+import { useCurrentLease } from '../useLease';
 import { useRecords } from '../useRecords';
 
 /** A page of requests and how many there are in all. Only a list that runs past its page needs counting. */
@@ -47,4 +48,10 @@ export function useRequestSegments(scope) {
     list: showsOpen ? open : resolved,
     segments: { label: 'Requests to show', options, value: showsOpen, onChange: setShowsOpen },
   };
+}
+
+/** Keeps a tenant's open requests on the device, whether or not the Repairs tab is ever opened. */
+export function useOfflineRequests() {
+  const { data: lease } = useCurrentLease();
+  useRecords(lease ? requestList({ leaseId: lease.id }, true) : null);
 }

@@ -1,6 +1,5 @@
 import { DOCUMENT_GROUPS } from '../../config/documentGroups';
-
-const PAGE_SIZE = 20;
+import { PAGE_SIZE } from '../../config/paging';
 
 const IN_FORCE_THEN_NEWEST = [
   ['inForce', 'desc'],

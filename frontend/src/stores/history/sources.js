@@ -1,4 +1,4 @@
-const PAGE_SIZE = 20;
+import { PAGE_SIZE } from '../../config/paging';
 
 const payments = (uid, statuses) => ({
   collection: 'payments',

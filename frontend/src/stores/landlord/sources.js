@@ -1,6 +1,7 @@
 import { within } from '@doorsill/domain/properties/scope.js';
 import { lastDayOf } from '@doorsill/domain/statements/periods.js';
 import { statementFilters } from '@doorsill/domain/statements/statement.js';
+import { PAGE_SIZE } from '../../config/paging';
 
 const leases = (scope, ...filters) => ({
   collection: 'leases',
@@ -78,5 +79,5 @@ export const statementEntries = (scope) => ({
     ['date', 'desc'],
     ['createdAt', 'desc'],
   ],
-  pageSize: 20,
+  pageSize: PAGE_SIZE,
 });

@@ -1,7 +1,6 @@
 import { audienceFilters } from '@doorsill/domain/messages/audience.js';
 import { within } from '@doorsill/domain/properties/scope.js';
-
-const PAGE_SIZE = 20;
+import { PAGE_SIZE } from '../../config/paging';
 
 export const threadOf = (leaseId) => ({ doc: `threads/${leaseId}` });
 

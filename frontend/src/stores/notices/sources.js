@@ -1,6 +1,5 @@
 import { recentLimit } from '@doorsill/domain/notices/readMarker.js';
-
-const PAGE_SIZE = 20;
+import { PAGE_SIZE } from '../../config/paging';
 
 const noticesOf = (uid, ...filters) => ({
   collection: 'notices',

@@ -1,4 +1,5 @@
 import { within } from '@doorsill/domain/properties/scope.js';
+import { PAGE_SIZE } from '../../config/paging';
 
 export const propertyById = (propertyId) => ({ doc: `properties/${propertyId}` });
 
@@ -26,7 +27,7 @@ const leases = (scope, status, ...filters) => ({
 export const leasesOf = (scope, status) => ({
   ...leases(scope, status),
   orderBy: [['startDate', 'desc']],
-  pageSize: 20,
+  pageSize: PAGE_SIZE,
 });
 
 /** A unit's leases never overlap, so each one that has begun and not ended is one occupied unit. */

@@ -1,6 +1,6 @@
 import { within } from '@doorsill/domain/properties/scope.js';
+import { PAGE_SIZE } from '../../config/paging';
 
-const PAGE_SIZE = 20;
 const NEWEST_FIRST = ['updatedAt', 'desc'];
 
 /** A `scope` is `{ leaseId }` for a tenant, and `{ landlordId }` with perhaps a `propertyId` for a landlord. */

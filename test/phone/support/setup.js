@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Animated } from 'react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -46,3 +47,15 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+// A toast's spring would go on drawing frames between a test's steps.
+Animated.spring = (value, { toValue }) => ({ start: () => value.setValue(toValue), stop() {} });
+
+// The app's stores last as long as its process, so nothing in the app ends their timers.
+const timers = [];
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...task) => {
+  timers.push(startTimer(...task));
+  return timers.at(-1);
+};
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));

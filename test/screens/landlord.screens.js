@@ -137,7 +137,7 @@ test('the longest names and the largest rent', async ({ world, openApp }) => {
   });
 
   const page = await openApp(landlord);
-  await captureOnce(page, 'is billed and due after', 'landlord/home-long');
+  await captureOnce(page, 'isn’t due this month', 'landlord/home-long');
   await openTab(page, 'Properties');
   await captureOnce(page, '$250,000.00', 'properties/list-long');
   await page.goto(`/property/${propertyId}`);

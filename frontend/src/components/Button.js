@@ -11,14 +11,17 @@ const LABEL_TONES = { action: 'onAction', brand: 'onBrand', outline: 'brand', da
 /** `kind` is `action` (orange, one to a screen), `brand`, `outline`, `danger` or `plain`. */
 export function Button({ label, kind = 'action', icon, busy, disabled, style, ...props }) {
   const styles = useStyles();
-  const tone = LABEL_TONES[kind];
+  // Faded orange turns brown on a dark ground, so this kind goes grey instead.
+  const isGrey = kind === 'action' && disabled && !busy;
+  const grey = useColor('hairline');
+  const tone = isGrey ? 'soft' : LABEL_TONES[kind];
   const color = useColor(tone);
   return (
     <Touchable
       label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[kind], style]}
+      style={[styles.button, styles[kind], isGrey && { backgroundColor: grey }, style]}
       {...props}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} tone={tone} />}
@@ -64,7 +67,7 @@ const useStyles = makeStyles((palette) => ({
     paddingVertical: 8,
     borderRadius: RADIUS.button,
   },
-  action: { backgroundColor: palette.action },
+  action: { backgroundColor: palette.action, opacity: 1 },
   brand: { backgroundColor: palette.brand },
   outline: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.hairline },
   danger: { backgroundColor: palette.badTint },

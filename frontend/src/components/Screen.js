@@ -1,11 +1,35 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../config/theme';
 import { makeStyles } from '../context/theme';
+import { useFooterInView } from '../context/toast';
 import { useOnline } from '../hooks/useOnline';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineNotice } from './shell/OfflineNotice';
 import { BackBar, TabTopBar } from './shell/TopBar';
+
+function Footer({ paddingBottom, children }) {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      const own = { height };
+      useFooterInView.setState(own, true);
+      // The next screen's footer may have reported already.
+      return () => useFooterInView.setState((footer) => (footer === own ? { height: 0 } : footer));
+    }, [height]),
+  );
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom }]}
+    >
+      {children}
+    </View>
+  );
+}
 
 /**
  * The top bar, a body that the caller lays out, and a `footer` pinned above the keyboard and the safe area.
@@ -19,9 +43,7 @@ export function ScreenFrame({ tab, footer, children, ...bar }) {
     <AboveKeyboard keyboardVerticalOffset={-inset} style={styles.frame}>
       {tab ? <TabTopBar {...bar} /> : <BackBar {...bar} />}
       {children}
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: tab ? 28 : inset + SPACE.gap }]}>{footer}</View>
-      )}
+      {footer && <Footer paddingBottom={tab ? 28 : inset + SPACE.gap}>{footer}</Footer>}
     </AboveKeyboard>
   );
 }

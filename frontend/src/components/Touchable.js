@@ -9,7 +9,7 @@ export function Touchable({ role = 'button', label, onPress, disabled, style, ..
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.base, disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -71,7 +71,7 @@ function Figures({ figures, books: { month, propertyId } }) {
       )}
       {upcomingCents > 0 && (
         <Note onPress={openList('upcoming')}>
-          {formatMoney(upcomingCents)} is billed and due after {monthName}.
+          {formatMoney(upcomingCents)} more is billed, but isn’t due this month.
         </Note>
       )}
       {depositHeldCents > 0 && (

@@ -3,7 +3,7 @@ import { formatMoney } from '@doorsill/domain/money/format.js';
 import { periodName } from '@doorsill/domain/statements/periods.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card, Loaded, Section, Text, Touchable } from '../../../src/components';
+import { Card, Loaded, Row, Section, Text, Touchable } from '../../../src/components';
 import { makeStyles } from '../../../src/context/theme';
 import { useSixMonths } from '../../../src/hooks/landlord/useSixMonths';
 
@@ -59,7 +59,16 @@ export function RentChart({ books }) {
             label="Rent collected"
             link={{ label: 'Statements', onPress: () => navigate('Statement') }}
           >
-            <Bars months={months} onOpen={(period) => navigate('Statement', { period })} />
+            {months.some(({ cents }) => cents !== 0) ? (
+              <Bars months={months} onOpen={(period) => navigate('Statement', { period })} />
+            ) : (
+              <Row
+                icon="bar-chart-outline"
+                tone="soft"
+                title="Nothing in the last six months"
+                detail="Each month gets its bar here as rent clears."
+              />
+            )}
           </Section>
         </Card>
       )}

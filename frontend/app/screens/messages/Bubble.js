@@ -1,5 +1,5 @@
 import { formatMoment } from '@doorsill/domain/calendar/format.js';
-import { recentDay, recentMoment } from '@doorsill/domain/calendar/recent.js';
+import { recentDay, recentMomentInPhrase } from '@doorsill/domain/calendar/recent.js';
 import { nameOf } from '@doorsill/domain/messages/people.js';
 import { View } from 'react-native';
 import { Icon, Text } from '../../../src/components';
@@ -21,7 +21,7 @@ function footnoteOf({ outboxItem, readBy, sentAt }, lease, today) {
   const how =
     lease.tenantIds.length > 1
       ? `by ${readBy.map(({ id }) => nameOf(lease, id)).join(', ')}`
-      : recentMoment(readBy[0].readAt, today);
+      : recentMomentInPhrase(readBy[0].readAt, today);
   return { icon: 'checkmark-done', words: how === time ? `Read ${how}` : `${time} · Read ${how}` };
 }
 

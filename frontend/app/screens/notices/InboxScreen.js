@@ -1,5 +1,4 @@
-import { plusDays } from '@doorsill/domain/calendar/dates.js';
-import { dateAt, formatDate } from '@doorsill/domain/calendar/format.js';
+import { recentDay } from '@doorsill/domain/calendar/recent.js';
 import { useState } from 'react';
 import { FilterChips, ListScreen } from '../../../src/components';
 import { TOPIC_LOOKS } from '../../../src/config/topics';
@@ -13,12 +12,6 @@ const FILTERS = [
   { value: 'unread', label: 'Unread' },
   ...Object.entries(TOPIC_LOOKS).map(([value, { label }]) => ({ value, label })),
 ];
-
-function dayName(date, today) {
-  if (date === today) return 'Today';
-  if (date === plusDays(today, -1)) return 'Yesterday';
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'weekday' : 'medium');
-}
 
 function emptyState(filter, { showAll, openSettings }) {
   if (!filter) {
@@ -51,7 +44,7 @@ export function InboxScreen({ navigation }) {
       from={notices}
       what="your inbox"
       header={<FilterChips label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
-      groupOf={({ createdAt }) => dayName(dateAt(createdAt), today)}
+      groupOf={({ createdAt }) => recentDay(createdAt, today, 'weekday')}
       groupLink={(_day, notice) => (notice === notices.data[0] ? markLink : null)}
       renderRow={(notice) => <NoticeRow notice={notice} showRole={showRole} onPress={() => open(notice)} />}
       empty={emptyState(filter, { showAll: () => setFilter(null), openSettings })}

@@ -49,8 +49,8 @@ export function PlanOffer({ offer: { title, priceText, period, propertyLimit }, 
         />
       </RowCard>
       <Text variant="caption">
-        Your store account is charged {priceText} at the start of each {period}. The plan renews by itself
-        unless you cancel it in the store at least 24 hours before the {period} is up.
+        Your store account is charged {priceText} when you subscribe, and once a {period} from that day. The
+        plan renews by itself unless you cancel it in the store at least 24 hours before the {period} is up.
       </Text>
       <View style={styles.links}>
         {LEGAL_LINKS.map(({ label, url }) => (

@@ -1,4 +1,5 @@
 import { useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { SPACE } from '../../config/theme';
 import { MAX_ZOOM, MIN_ZOOM } from '../../utils/zoom';
@@ -9,7 +10,7 @@ const FIT_WIDTH = 0;
 const NUDGE = 0.001;
 
 /** The scrolling pages of a PDF. Its ref has `zoomTo(zoom)`, and `onProblem` gets `password` or `damaged`. */
-export function PdfPages({ ref, uri, password, label, style, onPage, onZoom, onProblem }) {
+export function PdfPages({ ref, uri, password, label, style, cover, onPage, onZoom, onProblem }) {
   const [scale, setScale] = useState(MIN_ZOOM);
 
   useImperativeHandle(ref, () => ({
@@ -20,23 +21,26 @@ export function PdfPages({ ref, uri, password, label, style, onPage, onZoom, onP
   }));
 
   return (
-    <Pdf
-      source={{ uri }}
-      password={password}
-      trustAllCerts={false}
-      accessibilityLabel={label}
-      fitPolicy={FIT_WIDTH}
-      scale={scale}
-      minScale={MIN_ZOOM}
-      maxScale={MAX_ZOOM}
-      spacing={SPACE.gap}
-      renderActivityIndicator={() => null}
-      // Android loads again at each new scale, and stays on its page.
-      onLoadComplete={(pageCount) => onPage(null, pageCount)}
-      onPageChanged={onPage}
-      onScaleChanged={onZoom}
-      onError={({ message }) => onProblem(/password/i.test(message) ? 'password' : 'damaged')}
-      style={style}
-    />
+    <View style={style}>
+      <Pdf
+        source={{ uri }}
+        password={password}
+        trustAllCerts={false}
+        accessibilityLabel={label}
+        fitPolicy={FIT_WIDTH}
+        scale={scale}
+        minScale={MIN_ZOOM}
+        maxScale={MAX_ZOOM}
+        spacing={SPACE.gap}
+        renderActivityIndicator={() => null}
+        // Android loads again at each new scale, and stays on its page.
+        onLoadComplete={(pageCount) => onPage(null, pageCount)}
+        onPageChanged={onPage}
+        onScaleChanged={onZoom}
+        onError={({ message }) => onProblem(/password/i.test(message) ? 'password' : 'damaged')}
+        style={style}
+      />
+      {cover}
+    </View>
   );
 }

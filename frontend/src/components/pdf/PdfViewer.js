@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { makeStyles } from '../../context/theme';
 import { MIN_ZOOM } from '../../utils/zoom';
 import { EmptyState } from '../States';
+import { PageSkeleton } from './PageSkeleton';
 import { PasswordPrompt } from './PasswordPrompt';
 import { PdfPages } from './PdfPages';
 import { PdfToolbar } from './PdfToolbar';
@@ -44,6 +45,7 @@ export function PdfViewer({ uri, label }) {
         password={password}
         label={label}
         style={styles.pages}
+        cover={!position && <PageSkeleton />}
         onPage={notePage}
         onZoom={setZoom}
         onProblem={setProblem}

@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADIUS, SIZE, SPACE } from '../../config/theme';
 import { makeStyles } from '../../context/theme';
+import { useFooterInView } from '../../context/toast';
 import { TONE_ICONS } from '../Banner';
 import { IconTile } from '../Icon';
 import { Text } from '../Text';
@@ -36,12 +37,27 @@ function ToastCard({ isVisible, hide, props: { title, message, tone, icon = TONE
 
 const CARDS = { doorsill: (toast) => <ToastCard {...toast} /> };
 const BELOW_TOP_BAR = 76;
+const ABOVE_TABS = 76;
 
 export function ToastHost() {
-  return <Toast config={CARDS} type="doorsill" topOffset={useSafeAreaInsets().top + BELOW_TOP_BAR} />;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottom = useFooterInView(({ height }) => height) || insets.bottom + ABOVE_TABS;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.area, { bottom }]}>
+      <Toast
+        config={CARDS}
+        type="doorsill"
+        position="bottom"
+        topOffset={insets.top + BELOW_TOP_BAR}
+        bottomOffset={SPACE.gap}
+      />
+    </View>
+  );
 }
 
 const useStyles = makeStyles((palette) => ({
+  area: { pointerEvents: 'box-none' },
   frame: { width: '100%', maxWidth: SIZE.column, paddingHorizontal: SPACE.margin },
   card: {
     flexDirection: 'row',

@@ -36,7 +36,10 @@ async function press(role, name) {
   await settle();
 }
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
 
 const changeLease = (fields) => act(async () => server.put(`leases/${leaseId}`, { ...lease, ...fields }));
 

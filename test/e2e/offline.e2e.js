@@ -1,6 +1,7 @@
 import { PORTS } from '../../dev/environment.js';
 import { givenLease } from '../../dev/scenarios/leases.js';
 import { givenMethod, givenPaid } from '../../dev/scenarios/payments.js';
+import { givenRequest } from '../../dev/scenarios/repairs.js';
 import { eraseMirror, expect, goOffline, goOnline, shown, test } from '../support/browser.js';
 import { trafficOf, watchTraffic } from '../support/traffic.js';
 
@@ -11,6 +12,7 @@ const payNow = (page) => page.getByRole('button', { name: 'Pay now' });
 
 async function givenPartPaid(world) {
   const { tenant, leaseId } = await givenLease(world);
+  await givenRequest(tenant, { leaseId });
   const methodId = await givenMethod(world, tenant, 'bank');
   const payMore = () => givenPaid(world, tenant, { leaseId, methodId, amountCents: 50000 });
   const { confirmationNumber } = await world.read(`payments/${await payMore()}`);
@@ -39,6 +41,8 @@ test('acceptance 11: offline, the history shows from the device and Pay is disab
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Documents' }).click();
   await expect(shown(page, '$1,500.00')).toBeVisible();
+  await page.getByRole('tab', { name: 'Repairs' }).click();
+  await expect(shown(page, 'Kitchen tap leaks')).toBeVisible();
 
   await payMore();
   await page.getByRole('tab', { name: 'Home' }).click();

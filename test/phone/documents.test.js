@@ -81,7 +81,9 @@ test('acceptance 10: the lease opens from the device’s copy, and share opens t
     source: { uri: expect.stringMatching(/^file:\/\/\/documents\//) },
   });
   expect(disk.get(props.source.uri)).toEqual(LEASE_BYTES);
+  expect(screen.getByLabelText('Loading the pages')).toBeVisible();
   fireEvent(await viewer(), 'loadComplete', 4);
+  expect(screen.queryByLabelText('Loading the pages')).toBeNull();
   fireEvent(await viewer(), 'pageChanged', 2, 4);
   expect(screen.getByText('Page 2 of 4')).toBeVisible();
   await press('Zoom in');

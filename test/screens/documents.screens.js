@@ -85,3 +85,11 @@ test('a landlord’s documents', async ({ world, openApp }) => {
   await pickFile(button(page, /Choose a file/), 'lease.docx', 'PK');
   await captureWhen(shown(page, 'isn’t a PDF'), 'upload-refused');
 });
+
+test('a document that is slow to open', async ({ world, openApp }) => {
+  const page = await openApp((await givenLease(world)).tenant, { serviceWorkers: 'block' });
+  await page.context().route('**/vendor/pdfjs/**', () => {});
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await page.getByRole('button', { name: '$1,500.00' }).click();
+  await captureWhen(page.getByRole('progressbar', { name: 'Loading the pages' }), 'opening');
+});

@@ -66,7 +66,7 @@ const useStyles = makeStyles((palette) => ({
     padding: 10,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: palette.hairline,
+    borderColor: palette.outline,
     backgroundColor: palette.card,
     boxShadow: `0 8px 24px -8px ${palette.scrim}`,
   },

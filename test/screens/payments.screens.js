@@ -45,7 +45,7 @@ test('paying', async ({ world, openApp }) => {
   await captureWith(page, 'Nothing is left to pay', 'pay/ahead');
 
   const restorePreviews = await intercept(page, 'payments.preview', dropRequest);
-  await page.getByRole('button', { name: 'Next rent' }).click();
+  await page.getByRole('button', { name: 'A month ahead' }).click();
   await captureWith(page, 'We couldn’t get the fee', 'pay/no-fee');
   await restorePreviews();
   await button(page, 'Try again').click();

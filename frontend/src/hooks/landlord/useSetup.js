@@ -1,4 +1,4 @@
-import { anyAcceptedLease } from '../../stores/landlord/sources';
+import { anyLeaseWithTenant } from '../../stores/landlord/sources';
 import { propertiesOf } from '../../stores/properties/sources';
 import { joinRecords, useRecords } from '../useRecords';
 
@@ -8,7 +8,7 @@ export const useSetup = (books) =>
     [
       useRecords({ ...propertiesOf(books.landlordId, false), limit: 1 }),
       books.lastPosted,
-      useRecords(anyAcceptedLease(books)),
+      useRecords(anyLeaseWithTenant(books)),
     ],
     ([property], [lease], accepted) => ({ property, lease, hasTenant: accepted.length > 0 }),
   );

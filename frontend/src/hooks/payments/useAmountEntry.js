@@ -11,7 +11,7 @@ function shortcutFor(lease, owedCents, today) {
   if (owedCents !== null) {
     return { cents: owedCents, label: owedCents === lease.payableCents ? 'Full balance' : 'Full charge' };
   }
-  return upcomingRent(lease) && { cents: maxPaymentCents(lease, today), label: 'Next rent' };
+  return upcomingRent(lease) && { cents: maxPaymentCents(lease, today), label: 'A month ahead' };
 }
 
 /** The amount to pay. Until the tenant types, it is what they owe; paying ahead is never the default. */

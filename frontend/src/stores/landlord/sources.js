@@ -14,8 +14,9 @@ export const lastPostedLease = (scope) => ({
   limit: 1,
 });
 
-export const anyAcceptedLease = (scope) => ({
-  ...leases(scope, ['inviteStatus', '==', 'accepted']),
+/** The tenant has accepted, or does not use the app. */
+export const anyLeaseWithTenant = (scope) => ({
+  ...leases(scope, ['billingStarted', '==', true]),
   limit: 1,
 });
 

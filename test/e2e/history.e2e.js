@@ -61,6 +61,11 @@ test('a long history pages, and its filters reach past the first page', async ({
   const { confirmationNumber } = await world.read(`payments/${oldest}`);
   const page = await openApp(tenant);
   const rows = page.getByRole('button', { name: /DS-/ });
+  const rowsAtTheEnd = () =>
+    rows
+      .last()
+      .scrollIntoViewIfNeeded()
+      .then(() => rows.count());
 
   await page.getByRole('tab', { name: 'Payments' }).click();
   await page.getByRole('radio', { name: 'Failed 1' }).click();
@@ -68,11 +73,10 @@ test('a long history pages, and its filters reach past the first page', async ({
 
   await page.getByRole('radio', { name: 'All 22' }).click();
   await expect(rows).toHaveCount(20);
-  await rows.last().scrollIntoViewIfNeeded();
-  await expect(rows).toHaveCount(22);
+  await expect.poll(rowsAtTheEnd).toBe(22);
 
   await payAgain();
-  await expect(rows).toHaveCount(23);
+  await expect.poll(rowsAtTheEnd).toBe(23);
   await expect(page.getByRole('radio', { name: 'Succeeded 22' })).toBeAttached();
 });
 

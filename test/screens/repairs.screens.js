@@ -34,7 +34,7 @@ test('a tenant reports a problem', async ({ world, openApp }) => {
   await tap(page, 'Category: Choose');
   await page.getByRole('radio', { name: 'Plumbing' }).click();
   await field(page, 'Title').fill('Kitchen tap leaks');
-  await field(page, 'Description').fill('It drips all night and the cabinet below is getting damp.');
+  await field(page, /^Description/).fill('It drips all night and the cabinet below is getting damp.');
   await addPhotos(page, [await photoFile(), await photoFile(drawPhoto('cabinet'))]);
   await page.getByRole('img', { name: 'Photo 2 of 2' }).waitFor();
   await capture(page, 'repairs/new');

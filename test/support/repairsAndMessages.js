@@ -31,7 +31,7 @@ export const bubbles = (page) => page.getByRole('log').getByRole('group');
 export async function moveTo(page, status, note = '') {
   await tap(page, 'Update status');
   await page.getByRole('radio', { name: status }).click();
-  await field(page, 'Note').fill(note);
+  await field(page, /^Note/).fill(note);
   await page.getByRole('dialog').getByRole('button', { name: /^Mark/ }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }

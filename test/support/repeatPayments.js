@@ -1,15 +1,12 @@
 import { dayIn } from '@doorsill/domain/calendar/dates.js';
-import { queryRecords } from '@doorsill/backend/services/records.js';
 import pMap from 'p-map';
 
 /**
  * Lengthens a landlord's history without living through it: each of their payments is entered again in each of
  * `months`, `copies` times. Only the ledger is written, which is all that statements and the chart read.
  */
-export async function repeatPayments({ db }, landlord, { months, copies = 1 }) {
-  const payments = await queryRecords(
-    db.collection('ledger').where('landlordId', '==', landlord.uid).where('type', '==', 'payment'),
-  );
+export async function repeatPayments({ db, list }, landlord, { months, copies = 1 }) {
+  const payments = await list('ledger', { landlordId: landlord.uid, type: 'payment' });
   let serial = 0;
 
   function enterMonth(month) {

@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import { PAGE_SIZE } from '../config/paging';
 import { RADIUS, SPACE } from '../config/theme';
 import { makeStyles } from '../context/theme';
 import { useOnline } from '../hooks/useOnline';
@@ -84,7 +85,7 @@ export function ListScreen({
         renderItem={renderItem}
         onEndReached={from.hasMore ? from.loadMore : undefined}
         onEndReachedThreshold={0.3}
-        initialNumToRender={12}
+        initialNumToRender={PAGE_SIZE}
         windowSize={7}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -12,10 +12,10 @@ import { NOTICE_DAYS } from './rentChange.js';
 /** An id can be created once, which is what allows one fee per rent invoice. */
 export const lateFeeId = (rentInvoiceId) => `${rentInvoiceId}_late`;
 
-export const lateFeeOn = (lateFee, unpaidCents) =>
+const lateFeeOn = (lateFee, unpaidCents) =>
   lateFee.kind === 'flat' ? lateFee.amountCents : divideHalfUp(unpaidCents * lateFee.basisPoints, 10_000);
 
-export const lateFeeDate = ({ graceDays }, dueDate) => plusDays(dueDate, graceDays + 1);
+const lateFeeDate = ({ graceDays }, dueDate) => plusDays(dueDate, graceDays + 1);
 
 export const lateFeeSize = ({ kind, amountCents, basisPoints }) =>
   kind === 'flat' ? formatMoney(amountCents) : `${basisPoints / 100}%`;

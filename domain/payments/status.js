@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../durations.js';
 
 export const PREVIEW_LIFE = 15 * MINUTE;
-export const PENDING_LIFE = 30 * MINUTE;
+const PENDING_LIFE = 30 * MINUTE;
 
 const REFUND_CHECK = 5 * MINUTE;
 const PROCESSING_CHECK = { card: 30 * MINUTE, bank: 6 * HOUR };

@@ -10,10 +10,7 @@ export const titled = (title, keywords) => ({ title, searchTerms: searchTermsOf(
  * members of `lease`, or to `ownerId` alone. A landlord's own paper has no lease, and names its `property`
  * unless it covers them all. `about` holds more words to find it by.
  */
-export function documentRecord(
-  { now },
-  { kind, title, source = null, upload, lease, property, ownerId, about },
-) {
+function documentRecord({ now }, { kind, title, source = null, upload, lease, property, ownerId, about }) {
   const place = lease ? placeOf(lease) : (property?.name ?? null);
   const keywords = [kind === 'other' ? null : kind, place, about].filter(Boolean).join(' ');
   const leaseLandlordId = ownerId ? null : lease.landlordId;

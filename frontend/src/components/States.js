@@ -41,7 +41,7 @@ export function ErrorState({ what, error, onRetry }) {
 }
 
 /** The shape of what is coming: a money `block` if there is one, then some rows. */
-export function Skeleton({ what, block, rows = 4 }) {
+function Skeleton({ what, block, rows = 4 }) {
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={`Loading ${what}`} style={styles.skeleton}>

@@ -15,7 +15,7 @@ export { ProgressBar } from './ProgressBar';
 export { Chevron, Fact, Row, Spread } from './Row';
 export { Screen, ScreenFrame } from './Screen';
 export { Section } from './Section';
-export { EmptyState, ErrorState, Loaded, Skeleton } from './States';
+export { EmptyState, ErrorState, Loaded } from './States';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { StandingChip } from './StandingChip';

@@ -14,7 +14,7 @@ const US_ZONES = {
 
 export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-export const timeZoneName = (zone) => `${US_ZONES[zone] ?? zone.split('/').at(-1).replace(/_/g, ' ')} time`;
+const timeZoneName = (zone) => `${US_ZONES[zone] ?? zone.split('/').at(-1).replace(/_/g, ' ')} time`;
 
 /** The zones of the United States, after any of `others` that is not among them. */
 export function timeZoneOptions(...others) {

@@ -13,7 +13,7 @@ export function useEntrance(duration = 180) {
     AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
       reduced ? progress.setValue(1) : motion.start(),
     );
-    return motion.stop;
+    return () => motion.stop();
   }, [progress, duration]);
   return progress;
 }

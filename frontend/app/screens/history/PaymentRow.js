@@ -12,6 +12,8 @@ function describeFee({ status, failure, feeCents }) {
   return feeCents > 0 ? `fee ${formatMoney(feeCents)}` : 'no fee';
 }
 
+const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
 /** A `brief` row has the method's icon in place of the fee. */
 export function PaymentRow({ payment, brief }) {
   const { navigate } = useNavigation();
@@ -22,8 +24,8 @@ export function PaymentRow({ payment, brief }) {
   return (
     <Row
       icon={brief && methodIcon(payment.methodKind)}
-      title={brief ? date : `${date} · ${describeFee(payment)}`}
-      detail={[payment.confirmationNumber, how].filter(Boolean).join(' · ')}
+      title={joined(date, brief ? how : describeFee(payment))}
+      detail={joined(payment.confirmationNumber, !brief && how)}
       onPress={() => navigate('Receipt', { paymentId: payment.id })}
       trailing={
         <>

@@ -18,7 +18,9 @@ export default async function build() {
     adapters: process.env.DOORSILL_SERVER_ADAPTERS,
     folder: fromRoot('dist/functions'),
   });
-  for (const platform of ['android', 'ios', 'web'])
-    await exportApp({ platform, folder: fromRoot('dist', platform) });
+  // Side by side, because on a small machine each export uses only one core.
+  await Promise.all(
+    ['android', 'ios', 'web'].map((platform) => exportApp({ platform, folder: fromRoot('dist', platform) })),
+  );
   await addAppLinks(fromRoot('dist/web'));
 }

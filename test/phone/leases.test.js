@@ -125,6 +125,10 @@ test('an invite goes to the share sheet and the clipboard, and can be sent again
     replacesId: 'first',
     contact: invite.address,
   });
+
+  await screen.findByRole('button', { name: 'Resend' });
+  await act(async () => server.put('leases/lease', { ...pending, status: 'ended' }));
+  expect(screen.queryByRole('button', { name: /Resend|invite/ })).toBeNull();
 });
 
 test('each of the landlord’s changes sends what its form holds', async () => {

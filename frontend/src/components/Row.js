@@ -1,11 +1,15 @@
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../config/theme';
 import { OnNavy } from '../context/theme';
 import { Icon, IconTile } from './Icon';
 import { Money } from './Money';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// In points, at the usual text size.
+const LEAST_FOR_WORDS = 100;
+const NARROW_SCREEN = 350;
 
 /**
  * A line in a `RowCard` or a list: an icon tile (or `leading`), a title over a detail, and `trailing`, which drops
@@ -25,11 +29,13 @@ export function Row({
   ...props
 }) {
   const Frame = onPress ? Touchable : View;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = !trailing || width / fontScale >= NARROW_SCREEN;
   return (
     <Frame style={styles.row} {...(onPress && { onPress })} {...props}>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      {leading ?? (icon && hasRoomForIcon && <IconTile name={icon} tone={tone} />)}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: LEAST_FOR_WORDS * fontScale }]}>
           <Text variant="strong" numberOfLines={lines}>
             {title}
           </Text>

@@ -19,16 +19,16 @@ function Kind({ entry }) {
 
 function depositNote({ type, collectedCents, depositCents }) {
   if (!depositCents || type === 'deposit_applied') return null;
-  return collectedCents ? `and ${formatMoney(depositCents)} deposit` : 'Deposit, not rent';
+  return collectedCents ? `Also ${formatMoney(depositCents)} of deposit` : 'Deposit, not rent';
 }
 
 export function StatementRow({ entry }) {
   const { navigate } = useNavigation();
   const { id, leaseId, paymentId, date, confirmationNumber, collectedCents, revisedOn } = entry;
   const lease = useLease(leaseId).data;
-  const deposit = depositNote(entry);
   const notes = [
     [formatDate(date), confirmationNumber].filter(Boolean).join(' · '),
+    depositNote(entry),
     revisedOn && `Entered ${formatDate(revisedOn, 'medium')}`,
   ];
 
@@ -41,7 +41,6 @@ export function StatementRow({ entry }) {
       trailing={
         <>
           <Money cents={collectedCents || entry.depositCents} tone={collectedCents ? 'text' : 'soft'} />
-          {deposit && <Text variant="caption">{deposit}</Text>}
           <Kind entry={entry} />
         </>
       }

@@ -82,7 +82,7 @@ export function LeasePeople({ lease }) {
   if (uid === lease.landlordId) {
     return (
       <>
-        <Invites lease={lease} />
+        {lease.status === 'active' && <Invites lease={lease} />}
         <Tenants lease={lease} />
       </>
     );

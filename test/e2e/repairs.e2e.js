@@ -69,7 +69,7 @@ test('acceptance 7: the landlord sees a request with its photo, and the tenant�
   await tap(landlord, 'Mark resolved');
   await tap(inSheet(landlord), 'Mark resolved');
   await tap(tenant, 'Still a problem');
-  await field(tenant, 'What’s still wrong').fill('It drips again.');
+  await field(tenant, /^What’s still wrong/).fill('It drips again.');
   await tap(tenant, 'Tell my landlord');
   await expect(timelineOf(landlord)).toContainText('Maya Okafor: It drips again.');
 
